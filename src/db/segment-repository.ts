@@ -1,0 +1,52 @@
+import type { ExtractedSegment, SegmentMarkup } from "@/epub/content/content-types"
+import type { SqlConnection, SqlParameters } from "@/services/database"
+
+export type SegmentState = "pending" | "done" | "error"
+
+export interface Segment extends ExtractedSegment {
+  id: string
+  chapterId: string
+  state: SegmentState
+  /** The engine's translation, with placeholders. */
+  translatedText: string | null
+  /** The user's correction, with placeholders. It takes precedence over `translatedText`. */
+  editedText: string | null
+}
+
+export function getSegmentId(chapterId: string, order: number): string {
+  return `${chapterId}:${order}`
+}
+
+/** `clauses` is the SQL that follows `FROM segments`; values belong in `parameters`. */
+export async function selectSegments(
+  connection: SqlConnection,
+  clauses: string,
+  parameters: SqlParameters,
+): Promise<Segment[]> {
+  const rows = await connection.getRows<Omit<Segment, "markup"> & { markup: string }>(
+    `SELECT segments.id, segments.chapter_id AS chapterId, segments.segment_order AS "order", segments.state,
+       start_offset AS startOffset, end_offset AS endOffset, text_offset AS textOffset, markup,
+       original_html AS originalHtml, segments.original_text AS originalText,
+       segments.translated_text AS translatedText, edited_text AS editedText
+     FROM segments ${clauses}`,
+    parameters,
+  )
+  return rows.map((row) => ({ ...row, markup: JSON.parse(row.markup) as SegmentMarkup }))
+}
+
+export function listSegments(
+  connection: SqlConnection,
+  chapterId: string,
+  firstOrder: number,
+  segmentCount: number,
+): Promise<Segment[]> {
+  return selectSegments(
+    connection,
+    "WHERE chapter_id = ? AND segment_order >= ? AND segment_order < ? ORDER BY segment_order",
+    [chapterId, firstOrder, firstOrder + segmentCount],
+  )
+}
+
+export function listSegmentsById(connection: SqlConnection, segmentIds: string[]): Promise<Segment[]> {
+  return selectSegments(connection, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(segmentIds)])
+}
