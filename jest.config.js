@@ -21,7 +21,6 @@ const REACT_NATIVE_PACKAGES = [
 ]
 
 const sharedOptions = {
-  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/modules", "<rootDir>/scripts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@dev/(.*)$": "<rootDir>/dev/$1" },
 }
 
