@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from "react"
 
 export interface WebViewHandle {
-  /** Delivers `message` to the page as the `data` of a "message" event. */
+  /** Delivers `message` to the page as the `data` of a "message" event on `window`. */
   postMessage(message: string): void
 }
 
