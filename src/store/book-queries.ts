@@ -1,0 +1,29 @@
+import { type UseQueryResult, useQuery } from "@tanstack/react-query"
+import { type Book, listBooks } from "@/db/book-repository"
+import { type Chapter, listChapters } from "@/db/chapter-repository"
+import { queryKeys } from "./query-keys"
+import { useRuntime } from "./runtime-context"
+
+function useBookSelection<Selection>(select: (books: Book[]) => Selection): UseQueryResult<Selection> {
+  const { database } = useRuntime()
+  // Domain events keep this query current, so a newly mounted card must not read every book again.
+  return useQuery({ queryKey: queryKeys.books, queryFn: () => listBooks(database), staleTime: Infinity, select })
+}
+
+/** Newest first. */
+export function useBooks(): UseQueryResult<Book[]> {
+  return useBookSelection((books) => books)
+}
+
+/** `data` is null when the book does not exist. */
+export function useBook(bookId: string): UseQueryResult<Book | null> {
+  return useBookSelection((books) => books.find((book) => book.id === bookId) ?? null)
+}
+
+export function useChapters(bookId: string): UseQueryResult<Chapter[]> {
+  const { database } = useRuntime()
+  return useQuery({
+    queryKey: [...queryKeys.getBookKey(bookId), "chapters"],
+    queryFn: () => listChapters(database, bookId),
+  })
+}
