@@ -1,4 +1,5 @@
 import JSZip from "jszip"
+import covers from "./covers/covers.generated.json"
 import { getSampleStory } from "./sample-books"
 import {
   CONTAINER_XML,
@@ -23,6 +24,7 @@ export function buildSampleEpub(sample: Pick<SampleBook, "id">): Promise<Uint8Ar
   zip.file("EPUB/package.opf", renderPackage(story), ENTRY_OPTIONS)
   zip.file("EPUB/nav.xhtml", renderNavigation(story), ENTRY_OPTIONS)
   zip.file("EPUB/style.css", renderStylesheet(story), ENTRY_OPTIONS)
+  zip.file("EPUB/cover.png", covers[sample.id], { ...ENTRY_OPTIONS, base64: true })
   story.chapters.forEach((chapter, index) => {
     zip.file(`EPUB/${getChapterPath(index)}`, renderChapter(story, chapter, index), ENTRY_OPTIONS)
     if (chapter.illustration) zip.file(`EPUB/${getIllustrationPath(index)}`, chapter.illustration.svg, ENTRY_OPTIONS)

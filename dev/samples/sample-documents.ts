@@ -79,6 +79,7 @@ export function renderPackage(story: SampleStory): string {
 </metadata>
 <manifest>
 <item id="nav" href="nav.xhtml" media-type="application/xhtml+xml" properties="nav"/>
+<item id="cover" href="cover.png" media-type="image/png" properties="cover-image"/>
 <item id="style" href="style.css" media-type="text/css"/>
 ${items.join("\n")}
 </manifest>
