@@ -1,0 +1,99 @@
+import { createHash, randomUUID } from "node:crypto"
+import fs from "node:fs"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
+import { refreshEntitlement } from "@/domain/entitlement/entitlement"
+import { createRuntime, type Runtime, startRuntime } from "@/domain/runtime"
+import { createDatabase } from "@/services/database"
+import type { DiagnosticEvent } from "@/services/diagnostics"
+import type { Services } from "@/services/services"
+import type { Unsubscribe } from "@/services/subscription"
+import { FakeAppState } from "../fakes/fake-app-state"
+import { FakeBilling } from "../fakes/fake-billing"
+import { FakeDiagnostics } from "../fakes/fake-diagnostics"
+import { FakeSpeech } from "../fakes/fake-speech"
+import { FakeTranslationEngine } from "../fakes/fake-translation-engine"
+import { openNodeConnection } from "../node/node-database"
+import { NodeFileStorage } from "../node/node-file-storage"
+
+export interface TestServices extends Services {
+  translationEngine: FakeTranslationEngine
+  billing: FakeBilling
+  diagnostics: FakeDiagnostics
+  appState: FakeAppState
+  speech: FakeSpeech
+  fileStorage: NodeFileStorage
+}
+
+export type TestContext = Runtime & Omit<TestServices, "diagnostics"> & { services: TestServices; stop: Unsubscribe }
+
+const cleanups: (() => unknown)[] = []
+
+afterEach(async () => {
+  for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp()
+})
+
+export function createTemporaryDirectory(): string {
+  const directory = fs.mkdtempSync(join(tmpdir(), "twinleaf-test-"))
+  cleanups.push(() => fs.rmSync(directory, { recursive: true, force: true }))
+  return directory
+}
+
+function rejectMissingService(name: keyof Services): () => Promise<never> {
+  return () => Promise.reject(new Error(`the test needs an override for the service "${name}"`))
+}
+
+/** Real SQLite in memory, real files in a temporary directory, and the fakes. */
+export function createTestServices(overrides: Partial<Services> = {}): TestServices {
+  return {
+    translationEngine: new FakeTranslationEngine(),
+    billing: new FakeBilling(),
+    diagnostics: new FakeDiagnostics(),
+    appState: new FakeAppState(),
+    speech: new FakeSpeech({ utteranceDurationMs: null }),
+    database: createDatabase(openNodeConnection()),
+    fileStorage: new NodeFileStorage(createTemporaryDirectory()),
+    downloader: { downloadFile: rejectMissingService("downloader") },
+    documentPicker: {
+      pickDocuments: rejectMissingService("documentPicker"),
+      describeDocument: rejectMissingService("documentPicker"),
+      releaseDocument: async () => undefined,
+    },
+    shareSheet: { shareFile: rejectMissingService("shareSheet") },
+    alerts: { showAlert: rejectMissingService("alerts") },
+    Menu: ({ children }) => children,
+    WebView: () => null,
+    createUuid: randomUUID,
+    computeSha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
+    getDeviceLanguages: () => ["en-US"],
+    fontBaseUrl: null,
+    ...overrides,
+  } as TestServices
+}
+
+/** A started runtime for a free user. It is stopped after the test. */
+export async function createTestContext(overrides: Partial<Services> = {}): Promise<TestContext> {
+  const services = createTestServices(overrides)
+  const runtime = createRuntime(services)
+  const stop = await startRuntime(runtime)
+  cleanups.push(stop)
+  return { ...runtime, services, stop } as TestContext
+}
+
+/** Simulates a relaunch: a new runtime on the same database, files and fakes. */
+export function restartTestContext(context: TestContext): Promise<TestContext> {
+  context.stop()
+  return createTestContext(context.services)
+}
+
+/** Buys or refunds Pro in the fake store, and waits until the app knows. */
+export async function setPro(context: TestContext, isPro: boolean): Promise<void> {
+  context.billing.configure({ isOwned: isPro })
+  await refreshEntitlement(context)
+}
+
+/** Waits for the opt-out check that precedes each event. */
+export async function listRecordedEvents(context: TestContext): Promise<DiagnosticEvent[]> {
+  await new Promise((resolve) => setTimeout(resolve, 0))
+  return context.services.diagnostics.events
+}

@@ -1,0 +1,76 @@
+import { type Entitlement, readEntitlement, saveEntitlement } from "@/db/entitlement-repository"
+import type { Product, PurchaseOutcome, RestoreOutcome } from "@/services/billing"
+import type { Unsubscribe } from "@/services/subscription"
+import type { DomainContext } from "../domain-context"
+import { resolveWithin } from "../timeout"
+
+export const PRODUCT_TIMEOUT_MS = 15_000
+/** Long enough for the store's sign-in prompt. A purchase has no timeout: the store's own sheet covers the app. */
+export const RESTORE_TIMEOUT_MS = 60_000
+
+type EntitlementContext = Pick<DomainContext, "database" | "events" | "billing">
+
+/** The last known entitlement. It does not contact the store. */
+export function getEntitlement({ database }: Pick<DomainContext, "database">): Promise<Entitlement> {
+  return readEntitlement(database)
+}
+
+async function storeEntitlement({ database, events }: EntitlementContext, transactionId: string | null): Promise<void> {
+  const isPro = transactionId !== null
+  await saveEntitlement(database, { isPro, transactionId, verifiedAt: new Date().toISOString() })
+  events.emit({ type: "entitlementChanged" })
+}
+
+/** An inconclusive answer keeps the last known entitlement. */
+export async function refreshEntitlement(context: EntitlementContext): Promise<void> {
+  const before = await getEntitlement(context)
+  const answer = await context.billing.getCurrentEntitlement()
+  if (answer.state === "owned") await storeEntitlement(context, answer.transactionId)
+  if (answer.state !== "not_owned") return
+
+  // Closing the purchase sheet starts a check, whose answer can predate the purchase and arrive after it.
+  const { transactionId } = await getEntitlement(context)
+  if (transactionId === before.transactionId) await storeEntitlement(context, null)
+}
+
+/** Checks the entitlement now, on each return to the foreground and on each transaction update. */
+export function watchEntitlement(context: EntitlementContext & Pick<DomainContext, "appState">): Unsubscribe {
+  function checkEntitlement(): void {
+    // A failed check keeps the last known entitlement until the next one.
+    refreshEntitlement(context).catch(() => undefined)
+  }
+
+  const subscriptions = [
+    context.billing.onTransactionUpdated(checkEntitlement),
+    context.appState.onForegroundChange((isForeground) => isForeground && checkEntitlement()),
+  ]
+  checkEntitlement()
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+}
+
+/** Rejects when the store is unreachable or slow. */
+export async function loadProduct({ billing }: Pick<DomainContext, "billing">): Promise<Product> {
+  const product = await resolveWithin(billing.getProduct(), PRODUCT_TIMEOUT_MS, null)
+  if (!product) throw new Error(`getProduct exceeded PRODUCT_TIMEOUT_MS ${PRODUCT_TIMEOUT_MS}`)
+  return product
+}
+
+export async function buyPro(
+  context: EntitlementContext & Pick<DomainContext, "diagnostics">,
+): Promise<PurchaseOutcome["outcome"]> {
+  const result = await context.billing.buyProduct()
+  if (result.outcome === "success") {
+    await storeEntitlement(context, result.transactionId)
+    context.diagnostics.recordEvent({ name: "pro_purchased" })
+  }
+  return result.outcome
+}
+
+/** A restore that succeeds after the timeout still unlocks Pro. */
+export function restorePro(context: EntitlementContext): Promise<RestoreOutcome["outcome"]> {
+  const restoration = context.billing.restorePurchases().then(async (result) => {
+    if (result.outcome === "success") await storeEntitlement(context, result.transactionId)
+    return result.outcome
+  })
+  return resolveWithin(restoration, RESTORE_TIMEOUT_MS, "error" as const)
+}
