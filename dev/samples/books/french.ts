@@ -39,11 +39,15 @@ export const FRENCH_STORY: SampleStory = {
           'The causeway crossed the foreshore<a epub:type="noteref" class="noteref" href="#note">1</a> for almost two kilometres. On either side the pools held pieces of sky, and small crabs stepped out of her way with anxious politeness. She had not been back for fifteen years. The island seemed lower than she remembered, as if the wind had finally worn it down.',
         ],
         [
-          "La maison sentait le sel, la cire et les pommes oubliées. Rien n’avait bougé : ni la bouilloire cabossée, ni le fauteuil tourné vers la fenêtre, ni la grande horloge du couloir, qui n’indiquait pas les heures mais la hauteur de l’eau. Son unique aiguille tremblait un peu, pareille à quelqu’un qui hésite à prendre la parole.",
+          "La maison sentait le sel, la cire et les pommes oubliées. Rien n’avait bougé : ni la bouilloire cabossée, ni le fauteuil tourné vers la fenêtre, ni la grande horloge du couloir, qui n’indiquait pas les heures mais la hauteur de l’eau. Son unique aiguille tremblait un peu, pareille à quelqu’un qui hésite à prendre la parole.",
           "The house smelled of salt, beeswax and forgotten apples. Nothing had moved: not the dented kettle, nor the armchair turned towards the window, nor the tall clock in the hall, which told not the hour but the height of the water. Its single hand trembled a little, like someone unsure whether to speak.",
         ],
         [
-          "Sous l’escalier, Solène trouva une valise bleue. Elle s’attendait à du linge, peut-être à des photographies. Elle y découvrit quarante-deux carnets, rangés par année et liés avec de la ficelle de pêcheur. Chaque page portait deux colonnes de chiffres. La première donnait l’heure à laquelle la mer devait monter ; la seconde, l’heure à laquelle elle était <em>vraiment</em> venue.",
+          "Elle fit le tour des pièces en ouvrant les volets un à un. Dans la cuisine, le calendrier s’était arrêté en septembre. Dans la chambre, un gilet gris gardait encore la forme de deux épaules. Les poules, que les voisins avaient nourries, la suivaient de fenêtre en fenêtre par le jardin, avec l’air sévère d’un conseil de famille qui n’a pas encore rendu sa décision.",
+          "She went through the rooms, opening the shutters one by one. In the kitchen, the calendar had stopped in September. In the bedroom, a grey cardigan still kept the shape of two shoulders. The hens, whom the neighbours had been feeding, followed her through the garden from window to window, with the stern air of a family council that has yet to reach its decision.",
+        ],
+        [
+          "Sous l’escalier, Solène trouva une valise bleue. Elle s’attendait à du linge, peut-être à des photographies. Elle y découvrit quarante-deux carnets, rangés par année et liés avec de la ficelle de pêcheur. Chaque page portait deux colonnes de chiffres. La première donnait l’heure à laquelle la mer devait monter ; la seconde, l’heure à laquelle elle était <em>vraiment</em> venue.",
           "Under the stairs, Solène found a blue suitcase. She expected linen, perhaps photographs. Inside were forty-two notebooks, sorted by year and tied with fishing twine. Every page had two columns of figures. The first gave the time when the sea was due to rise; the second, the time when it had <em>really</em> come.",
         ],
         [
@@ -55,7 +59,7 @@ export const FRENCH_STORY: SampleStory = {
           "Solène was an accountant. She knew that an error which repeats itself is no longer an error but a habit, and that behind every habit someone is hiding. She searched the margins for an explanation, shook the covers, turned the suitcase over. All that fell out was a little sand and a note folded in four.",
         ],
         [
-          "« Ne corrige rien, disait l’écriture penchée de sa grand-mère. Va voir Anselme, et apporte-lui des œufs. » Dehors, l’eau avait déjà repris la route. Il n’y avait plus qu’à allumer le poêle et à attendre le matin.",
+          "« Ne corrige rien, disait l’écriture penchée de sa grand-mère. Va voir Anselme, et apporte-lui des œufs. » Dehors, l’eau avait déjà repris la route. Il n’y avait plus qu’à allumer le poêle et à attendre le matin.",
           "“Correct nothing,” said her grandmother’s slanting hand. “Go and see Anselme, and take him some eggs.” Outside, the water had already taken back the road. There was nothing left to do but light the stove and wait for morning.",
         ],
       ],
@@ -68,15 +72,19 @@ export const FRENCH_STORY: SampleStory = {
           "Anselme lived at the other end of the island, in an old boathouse whose door he had painted yellow. He repaired barometers that nobody brought him any more. When he saw Solène and her basket, he counted the eggs, nodded and put some water on to boil, as though she had only left the day before.",
         ],
         [
-          '« Tu as donc ouvert <a href="chapter-1.xhtml">la valise bleue</a>, dit-il. Ta grand-mère pariait que tu mettrais trois jours. Moi, j’avais dit une heure. Tu as toujours été de ces enfants qui soulèvent les pierres pour voir qui habite dessous, et qui les reposent ensuite exactement à leur place. »',
+          '« Tu as donc ouvert <a href="chapter-1.xhtml">la valise bleue</a>, dit-il. Ta grand-mère pariait que tu mettrais trois jours. Moi, j’avais dit une heure. Tu as toujours été de ces enfants qui soulèvent les pierres pour voir qui habite dessous, et qui les reposent ensuite exactement à leur place. »',
           '“So you have opened <a href="chapter-1.xhtml">the blue suitcase</a>,” he said. “Your grandmother bet that it would take you three days. I said an hour. You were always one of those children who lift up stones to see who lives underneath, and then put them back exactly where they were.”',
+        ],
+        [
+          "Il débarrassa une chaise de ses ressorts et de ses cadrans. Aux murs, une centaine d’instruments annonçaient chacun un temps différent, de la tempête au grand beau. Anselme prétendait que c’était la seule façon honnête de prévoir quelque chose dans ce pays, et qu’au bout de la journée, de toute manière, ils avaient tous eu raison pendant au moins un quart d’heure.",
+          "He cleared a chair of its springs and dials. On the walls, a hundred instruments each announced different weather, from stormy to very fair. Anselme claimed that this was the only honest way to forecast anything in these parts, and that by the end of the day, in any case, every one of them had been right for at least a quarter of an hour.",
         ],
         [
           'Solène posa ses questions dans l’ordre. Elle avait vérifié les calculs, consulté <a href="https://example.org/">l’annuaire des marées</a>, tenu compte du vent et de la lune. Rien ne justifiait ces sept minutes. Le vieil homme l’écouta avec le respect que l’on doit aux gens qui se donnent du mal, puis il essuya longuement ses lunettes et regarda vers la chaussée.',
           'Solène asked her questions in order. She had checked the sums, consulted <a href="https://example.org/">the tide tables</a>, allowed for the wind and the moon. Nothing accounted for those seven minutes. The old man listened with the respect owed to people who take trouble, then wiped his glasses for a long time and looked towards the causeway.',
         ],
         [
-          "« C’était un soir d’automne, il y a trente ans. Une petite fille avait suivi un chien sur le sable, beaucoup trop loin. Le brouillard est tombé d’un coup. Nous étions tous sur la cale avec nos lampes, et nous savions tous l’heure. Ta grand-mère n’a pas crié. Elle est descendue jusqu’au bord de l’eau, et elle a dit : <em>attends</em>. »",
+          "« C’était un soir d’automne, il y a trente ans. Une petite fille avait suivi un chien sur le sable, beaucoup trop loin. Le brouillard est tombé d’un coup. Nous étions tous sur la cale avec nos lampes, et nous savions tous l’heure. Ta grand-mère n’a pas crié. Elle est descendue jusqu’au bord de l’eau, et elle a dit : <em>attends</em>. »",
           "“It was an autumn evening, thirty years ago. A little girl had followed a dog across the sand, much too far. The fog came down all at once. We were all on the slipway with our lamps, and we all knew what time it was. Your grandmother did not shout. She walked down to the water’s edge, and she said: <em>wait</em>.”",
         ],
         [
@@ -88,7 +96,7 @@ export const FRENCH_STORY: SampleStory = {
           "Solène remembered neither the fog nor the lamps. But she did remember a red boot, alone on a shelf, which her grandmother dusted every Sunday and refused to throw away. She looked down at her empty cup. For the first time in a long while, she had <strong>no</strong> wish to check anything at all.",
         ],
         [
-          "« Depuis, elle s’arrête chaque année au même endroit, reprit Anselme. Je crois qu’elle veut des nouvelles. Ta grand-mère allait lui en donner. La grande marée est pour jeudi, et moi, je n’ai jamais su parler qu’aux baromètres. »",
+          "« Depuis, elle s’arrête chaque année au même endroit, reprit Anselme. Je crois qu’elle veut des nouvelles. Ta grand-mère allait lui en donner. La grande marée est pour jeudi, et moi, je n’ai jamais su parler qu’aux baromètres. »",
           "“Ever since, the sea has stopped at the same spot each year,” Anselme went on. “I think it wants news. Your grandmother used to go and give it some. The great tide is on Thursday, and I have only ever known how to talk to barometers.”",
         ],
       ],
@@ -97,7 +105,7 @@ export const FRENCH_STORY: SampleStory = {
       title: ["La grande marée", "The Great Tide"],
       paragraphs: [
         [
-          "Le jeudi, le vent tomba vers cinq heures. Solène avait passé la journée à faire des choses inutiles : elle avait lavé des vitres propres, classé les cuillères, expliqué sa situation aux poules. Son train partait le lendemain matin. Sur la table, le contrat de vente attendait une signature, et le stylo était posé bien droit à côté.",
+          "Le jeudi, le vent tomba vers cinq heures. Solène avait passé la journée à faire des choses inutiles : elle avait lavé des vitres propres, classé les cuillères, expliqué sa situation aux poules. Son train partait le lendemain matin. Sur la table, le contrat de vente attendait une signature, et le stylo était posé bien droit à côté.",
           "On Thursday the wind dropped at about five. Solène had spent the day doing useless things: she had washed clean windows, sorted the spoons, explained her situation to the hens. Her train left the next morning. On the table the contract of sale was waiting for a signature, with the pen laid perfectly straight beside it.",
         ],
         [
@@ -105,11 +113,15 @@ export const FRENCH_STORY: SampleStory = {
           "She took the last notebook, the red pencil and her grandmother’s watch, and went down to the slipway. All Kervran was there, which is to say nineteen people and a dog, but everyone pretended to have come for something else. One inspected a rope. Another took an interest in a cloud. Anselme, hands behind his back, studied his own shoes.",
         ],
         [
+          "La boulangère lui mit un châle sur les épaules sans lui demander son avis. Le soleil descendait derrière le continent, où s’allumaient déjà les fenêtres de la gare. Solène pensa à son bureau, à sa plante verte, aux dossiers qui l’attendaient en piles bien sages. Elle essaya d’en éprouver un peu de regret, honnêtement, pendant une minute entière, et n’y parvint pas.",
+          "The baker put a shawl round her shoulders without asking her opinion. The sun was going down behind the mainland, where the station windows were already lighting up. Solène thought of her office, her pot plant, the files waiting for her in well-behaved piles. She tried to miss them a little, honestly, for a whole minute, and did not succeed.",
+        ],
+        [
           "La mer arriva du fond de la baie, longue et grise, ourlée d’un fil d’argent. Elle avala les parcs à huîtres, les rochers noirs, les premières bornes de la chaussée. Elle avançait vite, avec cette assurance des gens qui connaissent la maison. Puis, à trois pas de Solène, elle ralentit, déposa un peu d’écume et <em>ne bougea plus</em>.",
           "The sea came in from the far end of the bay, long and grey, hemmed with a silver thread. It swallowed the oyster beds, the black rocks, the first markers of the causeway. It came quickly, with the confidence of someone who knows the house. Then, three steps from Solène, it slowed, set down a little foam and <em>moved no further</em>.",
         ],
         [
-          "Elle avait préparé un discours ; il lui sembla soudain ridicule. Alors elle dit simplement que sa grand-mère était morte en septembre, dans son fauteuil, la fenêtre ouverte. Elle dit que la petite fille avait grandi, qu’elle vivait dans une ville sans horizon et qu’elle y faisait des additions. Elle dit qu’elle allait bien. Puis, comme l’eau attendait toujours, elle avoua que ce n’était pas tout à fait vrai.",
+          "Elle avait préparé un discours ; il lui sembla soudain ridicule. Alors elle dit simplement que sa grand-mère était morte en septembre, dans son fauteuil, la fenêtre ouverte. Elle dit que la petite fille avait grandi, qu’elle vivait dans une ville sans horizon et qu’elle y faisait des additions. Elle dit qu’elle allait bien. Puis, comme l’eau attendait toujours, elle avoua que ce n’était pas tout à fait vrai.",
           "She had prepared a speech; suddenly it seemed ridiculous. So she simply said that her grandmother had died in September, in her armchair, with the window open. She said that the little girl had grown up, that she lived in a city with no horizon and did sums there. She said that she was well. Then, since the water was still waiting, she admitted that this was not quite true.",
         ],
         [

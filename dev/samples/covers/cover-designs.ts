@@ -31,7 +31,7 @@ function drawStar([x, y]: Point, scale: number, color: string): string {
 
 const TIDE_ARTWORK = `<circle cx="300" cy="500" r="150" fill="#f0c987"/>
 <path d="M140 660q50-116 160-116t160 116z" fill="#0f2a39"/>
-<path d="M262 552v-56l38-34 38 34v56zM318 462v32h13v-32z" fill="#0f2a39"/><path d="M291 502h18v24h-18z" fill="#f0c987"/>
+<path d="M262 552v-56l38-34 38 34v56zM318 462h13v32h-13z" fill="#0f2a39"/><path d="M291 502h18v24h-18z" fill="#f0c987"/>
 <path d="M212 452q12-12 22 0q10-12 22 0M340 412q9-9 17 0q8-9 17 0" fill="none" stroke="#0f2a39" stroke-width="3.5" stroke-linecap="round"/>
 ${drawWave(604, 0, "#6fa7a8")}${drawWave(640, 50, "#3f7b88")}${drawWave(676, 0, "#27586b")}${drawWave(712, 50, "#0f2a39")}`
 
@@ -98,10 +98,10 @@ const CLOUD_ARTWORK = `<circle cx="410" cy="430" r="74" fill="#f2bf5e"/>
 <path d="M160 574h262" stroke-dasharray="14 14"/><path d="M422 574c110 0 100 120 0 104s-120-50-190-22"/></g>
 <path d="M238 648q10 8 0 14l-138 42z" fill="#1f3550"/>`
 
-const CRANE_ARTWORK = `<circle cx="300" cy="490" r="165" fill="#8c2635"/>
+const CRANE_ARTWORK = `<circle cx="300" cy="490" r="152" fill="#8c2635"/>
 <path d="M290 545l62-160 6 150z" fill="#e4d5ba"/><path d="M262 560l-62-92-30 14 32-34 92 88 50-6 84-62-72 100-50 16z" fill="#efe4cf"/>
 <path d="M286 548l-26-178 88 168-42 46z" fill="#fffcf4"/>
-<path d="M0 700q110-90 240-30t360-40v228H0z" fill="#d9a198"/><path d="M0 740q160 10 300-16t300 6v128H0z" fill="#c98a84"/>`
+<path d="M0 700q110-60 240-20t360-10v188H0z" fill="#d9a198"/><path d="M0 740q160 10 300-16t300 6v128H0z" fill="#c98a84"/>`
 
 const LANTERN_ARTWORK = `<circle cx="300" cy="520" r="192" fill="#4d3063"/>
 <circle cx="300" cy="372" r="15" fill="none" stroke="#e8b95c" stroke-width="5"/>
@@ -157,7 +157,7 @@ export const COVER_DESIGNS: Record<SampleId, CoverDesign> = {
   },
   ja: {
     fontFamily: "Noto Serif CJK JP",
-    titleFontSize: 74,
+    titleFontSize: 66,
     backgroundColor: "#eecbc0",
     textColor: "#26221f",
     accentColor: "#8c2635",
