@@ -41,6 +41,8 @@ CREATE TABLE chapters (
   text_length INTEGER NOT NULL,
   UNIQUE (book_id, spine_index)
 );
+CREATE INDEX unfinished_chapters ON chapters (book_id, spine_index)
+  WHERE translated_count + error_count < segment_count;
 
 CREATE TABLE chapter_parts (
   chapter_id TEXT NOT NULL REFERENCES chapters ON DELETE CASCADE,
@@ -79,6 +81,7 @@ CREATE TABLE labels (
   state TEXT NOT NULL DEFAULT 'pending' CHECK (state IN ('pending', 'done', 'error')),
   PRIMARY KEY (book_id, original_text)
 );
+CREATE INDEX pending_labels ON labels (book_id) WHERE state = 'pending';
 
 CREATE TABLE navigation_entries (
   book_id TEXT NOT NULL REFERENCES books ON DELETE CASCADE,

@@ -1,0 +1,123 @@
+import { type Archive, type ArchiveEntry, findReferencedEntry } from "../archive/archive"
+import { resolveHref } from "../archive/paths"
+import { EpubError } from "../epub-error"
+import { type Metadata, parseMetadata } from "./metadata"
+import { findElements, parseXml, splitTokens, type XmlElement } from "./xml"
+
+const NCX_MEDIA_TYPE = "application/x-dtbncx+xml"
+
+export type ResourceKind = "document" | "svg" | "image" | "other"
+
+export interface ManifestItem {
+  id: string
+  /** As written in the package document. */
+  href: string
+  /** The entry's path; without an entry, the resolved href. */
+  path: string
+  /** Null when the archive lacks the file, or the href is remote. */
+  entry: ArchiveEntry | null
+  mediaType: string
+  kind: ResourceKind
+  properties: string[]
+  fallbackId: string | null
+}
+
+export interface SpineItem {
+  idref: string
+  /** The item to show, which is the XHTML fallback if one is declared. Null when the manifest lacks `idref`. */
+  item: ManifestItem | null
+  isLinear: boolean
+  properties: string[]
+}
+
+export interface PackageDocument {
+  path: string
+  /** The decoded XML. */
+  source: string
+  metadata: Metadata
+  manifest: ManifestItem[]
+  /** A repeated document is listed once, at its first position. */
+  spine: SpineItem[]
+  guide: { type: string; title: string; href: string }[]
+  navItem: ManifestItem | null
+  ncxItem: ManifestItem | null
+}
+
+/** The extension comes first, because declared media types are wrong more often. */
+export function getResourceKind(path: string, mediaType = ""): ResourceKind {
+  if (/\.x?html?$/i.test(path)) return "document"
+  if (/\.svg$/i.test(path) || mediaType === "image/svg+xml") return "svg"
+  if (/\.(?:jpe?g|png|gif|webp|avif|bmp)$/i.test(path) || mediaType.startsWith("image/")) return "image"
+  return /html|oeb1-document|dtbook|\/xml$/.test(mediaType) ? "document" : "other"
+}
+
+function parseManifestItem({ attributes }: XmlElement, packagePath: string, archive: Archive): ManifestItem {
+  const href = attributes.href ?? ""
+  // Some tools leave "#" and "?" in a file name unescaped.
+  const escapedHref = href.replace(/[#?]/g, encodeURIComponent)
+  const entry = href
+    ? (findReferencedEntry(archive, packagePath, escapedHref) ?? findReferencedEntry(archive, packagePath, href))
+    : null
+  const path = entry?.path ?? resolveHref(packagePath, href)?.path ?? href
+  const mediaType = attributes["media-type"]?.trim().toLowerCase() ?? ""
+  return {
+    id: attributes.id?.trim() ?? "",
+    href,
+    path,
+    entry,
+    mediaType,
+    kind: getResourceKind(path, mediaType),
+    properties: splitTokens(attributes.properties),
+    fallbackId: attributes.fallback ?? null,
+  }
+}
+
+function findDisplayedItem(item: ManifestItem, itemsById: Map<string, ManifestItem>): ManifestItem {
+  const chain = new Set([item])
+  for (const candidate of chain) {
+    if (candidate.kind === "document" && candidate.entry) return candidate
+    const fallback = candidate.fallbackId ? itemsById.get(candidate.fallbackId) : undefined
+    if (fallback) chain.add(fallback)
+  }
+  return [...chain].find((candidate) => candidate.kind !== "other" && candidate.entry) ?? item
+}
+
+function parseSpine(spineElement: XmlElement | undefined, itemsById: Map<string, ManifestItem>): SpineItem[] {
+  const spineByPath = new Map<string, SpineItem>()
+  for (const { attributes } of findElements(spineElement, "itemref")) {
+    const idref = attributes.idref?.trim() ?? ""
+    const declaredItem = itemsById.get(idref)
+    const item = declaredItem ? findDisplayedItem(declaredItem, itemsById) : null
+    const path = item?.path ?? idref
+    if (spineByPath.has(path)) continue
+    const isLinear = attributes.linear !== "no"
+    spineByPath.set(path, { idref, item, isLinear, properties: splitTokens(attributes.properties) })
+  }
+  return [...spineByPath.values()]
+}
+
+export function parsePackageDocument(source: string, path: string, archive: Archive): PackageDocument {
+  const [packageElement] = findElements(parseXml(source), "package")
+  if (!packageElement) throw new EpubError("missing_package", "the package document has no package element")
+
+  const manifest = findElements(packageElement, "item").map((item) => parseManifestItem(item, path, archive))
+  const itemsById = new Map(manifest.map((item) => [item.id, item]))
+  const spine = parseSpine(findElements(packageElement, "spine")[0], itemsById)
+  if (spine.length === 0) throw new EpubError("missing_package", "the package document has no spine item")
+
+  const presentItems = manifest.filter((item) => item.entry)
+  return {
+    path,
+    source,
+    metadata: parseMetadata(packageElement),
+    manifest,
+    spine,
+    guide: findElements(packageElement, "reference").map(({ attributes: { type = "", title = "", href = "" } }) => ({
+      type,
+      title,
+      href,
+    })),
+    navItem: presentItems.find((item) => item.properties.includes("nav")) ?? null,
+    ncxItem: presentItems.find((item) => item.mediaType === NCX_MEDIA_TYPE || /\.ncx$/i.test(item.path)) ?? null,
+  }
+}

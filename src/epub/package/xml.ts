@@ -1,0 +1,81 @@
+import { decodeHTMLStrict } from "entities"
+import { XMLParser } from "fast-xml-parser"
+
+/** Names are lowercase and have no namespace prefix. */
+export interface XmlElement {
+  name: string
+  attributes: Record<string, string | undefined>
+  children: XmlElement[]
+  /** The text of the element and its descendants. */
+  text: string
+}
+
+type OrderedNode = Record<string, unknown>
+
+const TEXT_KEY = "#text"
+const ATTRIBUTES_KEY = ":@"
+
+function ignoreCall(): void {}
+
+const parser = new XMLParser({
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: "",
+  removeNSPrefix: true,
+  ignoreDeclaration: true,
+  ignorePiTags: true,
+  // A title such as "1984" or "007" is text.
+  parseTagValue: false,
+  trimValues: false,
+  // Descriptions often hold HTML that is not well-formed.
+  stopNodes: ["*.description"],
+  // Books use HTML entities without declaring them. Entities that a DOCTYPE declares are never expanded.
+  entityDecoder: {
+    decode: decodeHTMLStrict,
+    addInputEntities: ignoreCall,
+    setExternalEntities: ignoreCall,
+    setXmlVersion: ignoreCall,
+    reset: ignoreCall,
+  },
+})
+
+function createElement(name: string, attributes: XmlElement["attributes"], nodes: OrderedNode[]): XmlElement {
+  const element: XmlElement = { name: name.toLowerCase(), attributes, children: [], text: "" }
+  for (const { [ATTRIBUTES_KEY]: childAttributes = {}, ...content } of nodes) {
+    for (const [key, value] of Object.entries(content)) {
+      if (key === TEXT_KEY) {
+        element.text += String(value)
+        continue
+      }
+      const child = createElement(key, childAttributes as XmlElement["attributes"], value as OrderedNode[])
+      element.children.push(child)
+      element.text += child.text
+    }
+  }
+  return element
+}
+
+/** Returns a nameless element that contains the root, or null when `source` cannot be parsed. */
+export function parseXml(source: string): XmlElement | null {
+  try {
+    return createElement("", {}, parser.parse(source) as OrderedNode[])
+  } catch {
+    return null
+  }
+}
+
+/** Descendants in document order. */
+export function findElements(parent: XmlElement | null | undefined, name: string): XmlElement[] {
+  return (parent?.children ?? []).flatMap((child) => [
+    ...(child.name === name ? [child] : []),
+    ...findElements(child, name),
+  ])
+}
+
+export function splitTokens(value: string | undefined): string[] {
+  return value?.match(/\S+/g) ?? []
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[ \t\r\n]+/g, " ").trim()
+}
