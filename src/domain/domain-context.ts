@@ -11,6 +11,7 @@ export type DomainEvent =
   | { type: "segmentsChanged"; bookId: string; segmentIds: string[] }
   | { type: "exportsChanged"; bookId: string }
   | { type: "entitlementChanged" }
+  | { type: "fontsChanged" }
 
 /** A use case takes the members that it needs: `Pick<DomainContext, "database" | "events">`. */
 export interface DomainContext extends Services {

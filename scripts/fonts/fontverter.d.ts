@@ -1,0 +1,3 @@
+declare module "fontverter" {
+  export function convert(font: Buffer, targetFormat: "sfnt" | "woff" | "woff2"): Promise<Buffer>
+}
