@@ -78,3 +78,92 @@ export async function listBooks(connection: SqlConnection): Promise<Book[]> {
   const rows = await connection.getRows<BookRow>(`${SELECT_BOOKS} ORDER BY books.rowid DESC`)
   return rows.map(mapBookRow)
 }
+
+/** The imported books whose archive has `sizeBytes`, oldest first. */
+export function listFingerprints(
+  connection: SqlConnection,
+  sizeBytes: number,
+): Promise<{ bookId: string; fingerprint: string }[]> {
+  return connection.getRows(
+    "SELECT id AS bookId, fingerprint FROM books WHERE size_bytes = ? AND status != 'importing' ORDER BY rowid",
+    [sizeBytes],
+  )
+}
+
+export async function listBookIds(connection: SqlConnection): Promise<string[]> {
+  const rows = await connection.getRows<{ id: string }>("SELECT id FROM books")
+  return rows.map((row) => row.id)
+}
+
+export async function insertImportingBook(
+  connection: SqlConnection,
+  {
+    id,
+    title,
+    originalPath,
+    sizeBytes,
+    targetLang,
+  }: Pick<Book, "id" | "title" | "originalPath" | "sizeBytes" | "targetLang">,
+): Promise<void> {
+  const createdAt = new Date().toISOString()
+  await connection.runStatement(
+    `INSERT INTO books
+       (id, title, original_title, original_path, size_bytes, source_lang, target_lang, status, created_at, updated_at)
+     VALUES (?, ?, ?, ?, ?, 'und', ?, 'importing', ?, ?)`,
+    [id, title, title, originalPath, sizeBytes, targetLang, createdAt, createdAt],
+  )
+}
+
+export async function updateBookMetadata(
+  connection: SqlConnection,
+  bookId: string,
+  fields: Pick<Book, "title" | "author" | "publisher" | "description" | "coverPath" | "sizeBytes"> & {
+    fingerprint: string
+  },
+): Promise<void> {
+  const { title, author, publisher, description, coverPath, sizeBytes, fingerprint } = fields
+  await connection.runStatement(
+    `UPDATE books SET title = ?, original_title = ?, author = ?, publisher = ?, description = ?, cover_path = ?,
+       size_bytes = ?, fingerprint = ?
+     WHERE id = ?`,
+    [title, title, author, publisher, description, coverPath, sizeBytes, fingerprint, bookId],
+  )
+}
+
+/** The one statement that ends an import. */
+export async function markBookReady(
+  connection: SqlConnection,
+  bookId: string,
+  fields: Pick<Book, "sourceLang" | "sourceLangDetected" | "unreadableHrefs">,
+): Promise<void> {
+  await connection.runStatement(
+    `UPDATE books SET status = 'ready', source_lang = ?, source_lang_detected = ?, unreadable_hrefs = ?, updated_at = ?,
+       (segment_count, text_length) =
+         (SELECT sum(segment_count), sum(text_length) FROM chapters WHERE book_id = books.id)
+     WHERE id = ?`,
+    [
+      fields.sourceLang,
+      Number(fields.sourceLangDetected),
+      JSON.stringify(fields.unreadableHrefs),
+      new Date().toISOString(),
+      bookId,
+    ],
+  )
+}
+
+export async function updateBookTitle(connection: SqlConnection, bookId: string, title: string): Promise<void> {
+  await connection.runStatement("UPDATE books SET title = ?, updated_at = ? WHERE id = ?", [
+    title,
+    new Date().toISOString(),
+    bookId,
+  ])
+}
+
+/** Foreign keys delete everything that belongs to the book. */
+export async function deleteBookRow(connection: SqlConnection, bookId: string): Promise<void> {
+  await connection.runStatement("DELETE FROM books WHERE id = ?", [bookId])
+}
+
+export async function deleteImportingBookRows(connection: SqlConnection): Promise<void> {
+  await connection.runStatement("DELETE FROM books WHERE status = 'importing'")
+}

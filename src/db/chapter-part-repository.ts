@@ -1,4 +1,4 @@
-import type { PartContent } from "@/epub/content/content-types"
+import type { DocumentPart, PartContent } from "@/epub/content/content-types"
 import type { SqlConnection } from "@/services/database"
 
 export interface ChapterPart {
@@ -42,4 +42,29 @@ export async function findAnchor(
     [chapterId, fragment],
   )
   return row ?? null
+}
+
+/** Stores the part without its segments. */
+export async function insertChapterPart(
+  connection: SqlConnection,
+  chapterId: string,
+  partIndex: number,
+  part: DocumentPart,
+): Promise<void> {
+  await connection.runStatement(
+    `INSERT INTO chapter_parts
+       (chapter_id, part_index, first_segment_order, segment_count, text_length, opening_tags, closing_tags, anchors, html)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      chapterId,
+      partIndex,
+      part.firstSegmentOrder,
+      part.segments.length,
+      part.textLength,
+      part.openingTags,
+      part.closingTags,
+      JSON.stringify(part.anchors),
+      part.html,
+    ],
+  )
 }

@@ -38,3 +38,27 @@ export async function findChapterShell(connection: SqlConnection, chapterId: str
   const [row] = await connection.getRows<{ shell: string }>("SELECT shell FROM chapters WHERE id = ?", [chapterId])
   return row ? (JSON.parse(row.shell) as DocumentShell) : null
 }
+
+export type NewChapter = Omit<Chapter, "translatedTitle" | "translatedCount" | "errorCount">
+
+export async function insertChapter(
+  connection: SqlConnection,
+  chapter: NewChapter,
+  shell: DocumentShell,
+): Promise<void> {
+  await connection.runStatement(
+    `INSERT INTO chapters (id, book_id, spine_index, href, title, is_linear, shell, segment_count, text_length)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      chapter.id,
+      chapter.bookId,
+      chapter.spineIndex,
+      chapter.href,
+      chapter.title,
+      Number(chapter.isLinear),
+      JSON.stringify(shell),
+      chapter.segmentCount,
+      chapter.textLength,
+    ],
+  )
+}

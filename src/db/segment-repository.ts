@@ -1,5 +1,7 @@
 import type { ExtractedSegment, SegmentMarkup } from "@/epub/content/content-types"
+import type { YieldIfDue } from "@/epub/time-slicing"
 import type { SqlConnection, SqlParameters } from "@/services/database"
+import { insertRows } from "./bulk-insert"
 
 export type SegmentState = "pending" | "done" | "error"
 
@@ -49,4 +51,27 @@ export function listSegments(
 
 export function listSegmentsById(connection: SqlConnection, segmentIds: string[]): Promise<Segment[]> {
   return selectSegments(connection, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(segmentIds)])
+}
+
+export function insertSegments(
+  connection: SqlConnection,
+  chapterId: string,
+  segments: ExtractedSegment[],
+  yieldIfDue: YieldIfDue,
+): Promise<void> {
+  const sql = `INSERT INTO segments
+      (chapter_id, id, segment_order, start_offset, end_offset, text_offset, markup, original_html, original_text)
+    SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5, value ->> 6, value ->> 7
+    FROM json_each(?)`
+  const rows = segments.map((segment) => [
+    getSegmentId(chapterId, segment.order),
+    segment.order,
+    segment.startOffset,
+    segment.endOffset,
+    segment.textOffset,
+    segment.markup,
+    segment.originalHtml,
+    segment.originalText,
+  ])
+  return insertRows(connection, { sql, parameters: [chapterId], rows }, yieldIfDue)
 }

@@ -1,4 +1,5 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js"
+import CRC32 from "crc-32"
 import { getEncoding } from "encoding-sniffer/sniffer"
 import type JSZip from "jszip"
 import { EpubError } from "../epub-error"
@@ -7,6 +8,8 @@ import type { ArchiveEntry } from "./archive"
 import { assertWithinLimit } from "./limits"
 
 const DECODING_CHUNK_SIZE = 128 * 1024
+const BLOCK_SIZE = 1024 * 1024
+const CHARSET_RULE_PATTERN = /^@charset ["']([\w-]+)["'];/
 
 /** JSZip documents `internalStream`, but its type declarations omit it. */
 interface StreamableZipObject extends JSZip.JSZipObject {
@@ -17,7 +20,7 @@ interface StreamableZipObject extends JSZip.JSZipObject {
  * Inflates `entry`, and waits for `consumeChunk` before it continues. The stream is paused after every chunk,
  * because JSZip schedules itself with setImmediate, which never lets the UI run in React Native.
  */
-export async function streamEntry(
+async function streamEntry(
   entry: ArchiveEntry,
   consumeChunk: (chunk: Uint8Array, offset: number) => Promise<void> | void,
   yieldIfDue: YieldIfDue,
@@ -60,19 +63,47 @@ export async function streamEntry(
   if (outcome !== "ended") throw new EpubError("invalid_archive", "an entry cannot be inflated", { cause: outcome })
 }
 
+/** Passes `entry` on in blocks of 1 MB, in constant memory. A block is overwritten once `consumeBlock` resolves. */
+export async function streamEntryBlocks(
+  entry: ArchiveEntry,
+  consumeBlock: (block: Uint8Array, offset: number) => Promise<void>,
+  yieldIfDue: YieldIfDue,
+): Promise<void> {
+  const block = new Uint8Array(Math.min(BLOCK_SIZE, entry.sizeBytes))
+  let blockOffset = 0
+  await streamEntry(
+    entry,
+    async (chunk, offset) => {
+      if (offset + chunk.length > blockOffset + block.length) {
+        await consumeBlock(block.subarray(0, offset - blockOffset), blockOffset)
+        blockOffset = offset
+      }
+      block.set(chunk, offset - blockOffset)
+    },
+    yieldIfDue,
+  )
+  await consumeBlock(block.subarray(0, entry.sizeBytes - blockOffset), blockOffset)
+}
+
+/** Verifies the checksum, because damaged data can still inflate to the declared size. */
 export async function readEntryBytes(entry: ArchiveEntry, yieldIfDue: YieldIfDue): Promise<Uint8Array> {
   assertWithinLimit("document_size", entry.sizeBytes)
   const bytes = new Uint8Array(entry.sizeBytes)
-  await streamEntry(entry, (chunk, offset) => bytes.set(chunk, offset), yieldIfDue)
+  let crc32 = 0
+  await streamEntry(
+    entry,
+    (chunk, offset) => {
+      bytes.set(chunk, offset)
+      crc32 = CRC32.buf(chunk, crc32) >>> 0
+    },
+    yieldIfDue,
+  )
+  if (crc32 !== entry.crc32) throw new EpubError("invalid_archive", `crc32 ${crc32} differs from ${entry.crc32}`)
   return bytes
 }
 
 /** The byte order mark or the XML declaration selects the encoding; a stale `meta` element lies past `maxBytes`. */
-export async function decodeText(
-  bytes: Uint8Array,
-  yieldIfDue: YieldIfDue,
-  defaultEncoding = "utf-8",
-): Promise<string> {
+async function decodeText(bytes: Uint8Array, yieldIfDue: YieldIfDue, defaultEncoding = "utf-8"): Promise<string> {
   const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding, maxBytes: 64 }))
   let text = ""
   for (let offset = 0; offset < bytes.length; offset += DECODING_CHUNK_SIZE) {
@@ -84,4 +115,17 @@ export async function decodeText(
 
 export async function readEntryText(entry: ArchiveEntry, yieldIfDue: YieldIfDue): Promise<string> {
   return decodeText(await readEntryBytes(entry, yieldIfDue), yieldIfDue)
+}
+
+/** The result has no `@charset` rule, which would be wrong once it is stored as UTF-8. */
+export async function readStylesheetText(entry: ArchiveEntry, yieldIfDue: YieldIfDue): Promise<string> {
+  const bytes = await readEntryBytes(entry, yieldIfDue)
+  const charset = CHARSET_RULE_PATTERN.exec(String.fromCharCode(...bytes.subarray(0, 64)))?.[1]
+  return (await decodeText(bytes, yieldIfDue, charset)).replace(CHARSET_RULE_PATTERN, "")
+}
+
+/** A `catch` handler for an entry that the book can do without. */
+export function ignoreCorruptEntry(error: unknown): null {
+  if (error instanceof EpubError && error.code === "invalid_archive") return null
+  throw error
 }

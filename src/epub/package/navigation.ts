@@ -1,8 +1,7 @@
 import { type AnyNode, type Document, DomHandler, type Element, hasChildren, isTag, isText } from "domhandler"
 import { Parser } from "htmlparser2"
 import { resolveHref } from "../archive/paths"
-import { readEntryText } from "../archive/read-entry"
-import { EpubError } from "../epub-error"
+import { ignoreCorruptEntry, readEntryText } from "../archive/read-entry"
 import type { YieldIfDue } from "../time-slicing"
 import type { ManifestItem, PackageDocument } from "./package-document"
 import { collapseWhitespace, splitTokens } from "./xml"
@@ -168,14 +167,8 @@ async function readNavigationItem(
   yieldIfDue: YieldIfDue,
 ): Promise<Navigation> {
   if (!item?.entry) return createEmptyNavigation()
-  try {
-    const document = await parseMarkup(await readEntryText(item.entry, yieldIfDue), yieldIfDue)
-    return await parseDocument(document, item.path, yieldIfDue)
-  } catch (error) {
-    // The book is still readable with a corrupt navigation file.
-    if (error instanceof EpubError && error.code === "invalid_archive") return createEmptyNavigation()
-    throw error
-  }
+  const source = await readEntryText(item.entry, yieldIfDue).catch(ignoreCorruptEntry)
+  return parseDocument(await parseMarkup(source ?? "", yieldIfDue), item.path, yieldIfDue)
 }
 
 /** Each list comes from the nav document, or else from its EPUB 2 counterpart. The labels come from all of them. */
