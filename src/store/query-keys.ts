@@ -4,4 +4,5 @@ export const queryKeys = {
   getBookKey: (bookId: string): string[] => ["book", bookId],
   exports: ["exports"],
   entitlement: ["entitlement"],
+  fonts: ["fonts"],
 }

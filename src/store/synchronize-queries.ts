@@ -39,6 +39,7 @@ export function synchronizeQueries(
     if (event.type === "libraryChanged") invalidateQueries(queryKeys.books)
     if (event.type === "exportsChanged") invalidateQueries(queryKeys.exports)
     if (event.type === "entitlementChanged") invalidateQueries(queryKeys.entitlement)
+    if (event.type === "fontsChanged") invalidateQueries(queryKeys.fonts)
     if (event.type === "bookChanged") {
       staleBookIds.add(event.bookId)
       if (throttleTimer === null) refreshStaleBooks()

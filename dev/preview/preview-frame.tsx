@@ -1,0 +1,36 @@
+import { type ReactNode, useEffect } from "react"
+import { View } from "react-native"
+import { AppText } from "@/components/app-text"
+import { Touchable } from "@/components/touchable"
+import { useRuntime } from "@/store/runtime-context"
+import { openDevMenu } from "../menu/dev-menu"
+import { AlertHost } from "./browser-alerts"
+import { createPreviewApi } from "./preview-api"
+
+/** Puts the dev menu's button where a phone has its status bar, so that it covers nothing. */
+export function PreviewFrame({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View className="flex-1">
+      {localStorage.getItem("twinleaf.isDevBarHidden") === null && (
+        <Touchable
+          className="h-6 items-center justify-center bg-black"
+          pressedStyle={{ opacity: 0.8 }}
+          onPress={openDevMenu}
+        >
+          <AppText variant="caption" weight="600" style={{ color: "#D9CEBB" }}>
+            Preview · Dev menu
+          </AppText>
+        </Touchable>
+      )}
+      {children}
+    </View>
+  )
+}
+
+export function PreviewHosts(): ReactNode {
+  const runtime = useRuntime()
+  useEffect(() => {
+    window.twinleaf = createPreviewApi(runtime)
+  }, [runtime])
+  return <AlertHost />
+}

@@ -1,0 +1,32 @@
+import { randomUUID } from "expo-crypto"
+import { computeSha256 } from "@/services/device/device-crypto"
+import { openDeviceDatabase } from "@/services/device/device-database"
+import type { Services } from "@/services/services"
+import { browserAlerts } from "./browser-alerts"
+import { browserDocumentPicker } from "./browser-document-picker"
+import { createBrowserDownloader } from "./browser-downloader"
+import { BrowserFileStorage } from "./browser-file-storage"
+import { BrowserMenu } from "./browser-menu"
+import { browserShareSheet } from "./browser-share-sheet"
+import { IframeWebView } from "./iframe-web-view"
+import { connectFakesToBrowser, previewFakes } from "./preview-fakes"
+
+export async function createPreviewServices(): Promise<Omit<Services, "diagnostics">> {
+  connectFakesToBrowser()
+  const [database, fileStorage] = await Promise.all([openDeviceDatabase(), BrowserFileStorage.open()])
+  return {
+    ...previewFakes,
+    database,
+    fileStorage,
+    downloader: createBrowserDownloader(fileStorage),
+    documentPicker: browserDocumentPicker,
+    shareSheet: browserShareSheet,
+    alerts: browserAlerts,
+    Menu: BrowserMenu,
+    WebView: IframeWebView,
+    createUuid: randomUUID,
+    computeSha256,
+    getDeviceLanguages: () => [...navigator.languages],
+    fontBaseUrl: `${location.origin}/fonts`,
+  }
+}

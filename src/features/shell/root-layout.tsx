@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, Stack, type Theme, ThemeProvider } from "expo-router"
+import { StatusBar } from "expo-status-bar"
+import type { ReactNode } from "react"
+import { Platform } from "react-native"
+import { NotifierRoot } from "react-native-notifier"
+import { usePalette } from "@/design/palette-context"
+import type { Palette } from "@/design/palettes"
+
+function createNavigationTheme(palette: Palette): Theme {
+  return {
+    ...(palette.isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: palette.accent,
+      background: palette.background,
+      card: palette.surface,
+      text: palette.text,
+      border: palette.border,
+      notification: palette.danger,
+    },
+  }
+}
+
+/** Each screen sets its own title and header actions with `Stack.Screen`. */
+export function RootLayout(): ReactNode {
+  const palette = usePalette()
+  return (
+    <ThemeProvider value={createNavigationTheme(palette)}>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{
+          title: "",
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: "minimal",
+          headerTintColor: palette.text,
+          headerTitleStyle: { fontWeight: "600" },
+        }}
+      >
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+      {/* The overlay keeps toasts above iOS modals. */}
+      <NotifierRoot useRNScreensOverlay={Platform.OS === "ios"} />
+    </ThemeProvider>
+  )
+}
