@@ -1,8 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, type Theme, ThemeProvider } from "expo-router"
 import { StatusBar } from "expo-status-bar"
 import type { ReactNode } from "react"
-import { Platform } from "react-native"
-import { NotifierRoot } from "react-native-notifier"
+import { ToastHost } from "@/components/toast"
 import { usePalette } from "@/design/palette-context"
 import type { Palette } from "@/design/palettes"
 
@@ -36,9 +35,14 @@ export function RootLayout(): ReactNode {
         }}
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen
+          name="book/[bookId]/read"
+          options={{ headerShown: false, gestureEnabled: false, animation: "fade" }}
+        />
+        <Stack.Screen name="book/[bookId]/export" options={{ presentation: "modal" }} />
+        <Stack.Screen name="paywall" options={{ presentation: "modal" }} />
       </Stack>
-      {/* The overlay keeps toasts above iOS modals. */}
-      <NotifierRoot useRNScreensOverlay={Platform.OS === "ios"} />
+      <ToastHost />
     </ThemeProvider>
   )
 }
