@@ -1,1 +1,2 @@
-export { NotFoundScreen as default } from "@/features/shell/not-found-screen"
+export { PaywallScreen as default } from "@/features/paywall/paywall-screen"
+export { ErrorScreen as ErrorBoundary } from "@/features/shell/error-screen"

@@ -5,8 +5,8 @@ import type { DomainContext } from "../domain-context"
 import { resolveWithin } from "../timeout"
 
 export const PRODUCT_TIMEOUT_MS = 15_000
-/** Long enough for the store's sign-in prompt. A purchase has no timeout: the store's own sheet covers the app. */
-export const RESTORE_TIMEOUT_MS = 60_000
+/** Includes the user's time in the store's sheet. A transaction that succeeds later still unlocks Pro. */
+export const TRANSACTION_TIMEOUT_MS = 90_000
 
 type EntitlementContext = Pick<DomainContext, "database" | "events" | "billing">
 
@@ -55,22 +55,23 @@ export async function loadProduct({ billing }: Pick<DomainContext, "billing">): 
   return product
 }
 
-export async function buyPro(
+export function buyPro(
   context: EntitlementContext & Pick<DomainContext, "diagnostics">,
 ): Promise<PurchaseOutcome["outcome"]> {
-  const result = await context.billing.buyProduct()
-  if (result.outcome === "success") {
-    await storeEntitlement(context, result.transactionId)
-    context.diagnostics.recordEvent({ name: "pro_purchased" })
-  }
-  return result.outcome
+  const purchase = context.billing.buyProduct().then(async (result) => {
+    if (result.outcome === "success") {
+      await storeEntitlement(context, result.transactionId)
+      context.diagnostics.recordEvent({ name: "pro_purchased" })
+    }
+    return result.outcome
+  })
+  return resolveWithin(purchase, TRANSACTION_TIMEOUT_MS, "error" as const)
 }
 
-/** A restore that succeeds after the timeout still unlocks Pro. */
 export function restorePro(context: EntitlementContext): Promise<RestoreOutcome["outcome"]> {
   const restoration = context.billing.restorePurchases().then(async (result) => {
     if (result.outcome === "success") await storeEntitlement(context, result.transactionId)
     return result.outcome
   })
-  return resolveWithin(restoration, RESTORE_TIMEOUT_MS, "error" as const)
+  return resolveWithin(restoration, TRANSACTION_TIMEOUT_MS, "error" as const)
 }
