@@ -13,8 +13,14 @@ const PROCESS_TERMINATION_EVENT = "terminate-web-view"
 
 function getSelectionMenuTop(frameWindow: Window): number | null {
   const selection = frameWindow.getSelection()
-  if (!selection || selection.isCollapsed) return null
-  const { top, bottom } = selection.getRangeAt(0).getBoundingClientRect()
+  // The book's text is inside shadow roots, which only a composed range reaches.
+  const shadowRoots = [...frameWindow.document.querySelectorAll("*")].flatMap((element) => element.shadowRoot ?? [])
+  const [selectedRange] = selection?.toString() ? selection.getComposedRanges({ shadowRoots }) : []
+  if (!selectedRange) return null
+  const range = frameWindow.document.createRange()
+  range.setStart(selectedRange.startContainer, selectedRange.startOffset)
+  range.setEnd(selectedRange.endContainer, selectedRange.endOffset)
+  const { top, bottom } = range.getBoundingClientRect()
   return top > SELECTION_MENU_OFFSET ? top - SELECTION_MENU_OFFSET : bottom + 12
 }
 

@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, type Theme, ThemeProvider } from "expo-router"
+import { Stack, type Theme, ThemeProvider } from "expo-router"
 import { StatusBar } from "expo-status-bar"
 import type { ReactNode } from "react"
 import { ToastHost } from "@/components/toast"
@@ -7,7 +7,13 @@ import type { Palette } from "@/design/palettes"
 
 function createNavigationTheme(palette: Palette): Theme {
   return {
-    ...(palette.isDark ? DarkTheme : DefaultTheme),
+    dark: palette.isDark,
+    fonts: {
+      regular: { fontFamily: "System", fontWeight: "400" },
+      medium: { fontFamily: "System", fontWeight: "500" },
+      bold: { fontFamily: "System", fontWeight: "600" },
+      heavy: { fontFamily: "System", fontWeight: "700" },
+    },
     colors: {
       primary: palette.accent,
       background: palette.background,
