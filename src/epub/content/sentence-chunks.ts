@@ -1,0 +1,54 @@
+import { sentenceSplit, suppressions } from "cldr-segmentation"
+import { getPrimaryLanguage } from "../language"
+
+export const MAX_CHUNK_LENGTH = 1000
+
+const CLOSERS = "(?:[\"'”’»」』)）\\]]| »|\\{\\d+\\})*"
+const OPENERS = "(?:[\"'“‘«„(\\[¿¡—–-] ?|\\{\\d+\\} ?)*"
+const SPACED_BOUNDARY = `[.!?…؟।॥]${CLOSERS} (?=${OPENERS}[\\p{Lu}\\p{Lo}])`
+// 「…。」と continues the sentence in Japanese.
+const CJK_BOUNDARY = "[。！？][”’」』）]* ?(?![。！？”’」』）とっ]|\\{\\d)"
+// Thai has no terminator, and separates sentences with a space.
+const THAI_BOUNDARY = "[\\u0E01-\\u0E5B] (?=[\\u0E01-\\u0E44])"
+const CANDIDATE_PATTERN = new RegExp(`${SPACED_BOUNDARY}|${CJK_BOUNDARY}|${THAI_BOUNDARY}`, "gu")
+// Initials and titles (J., Mme., Prof.), for the languages and abbreviations that CLDR does not list.
+const SHORT_ABBREVIATION_PATTERN = /(?:^|[^\p{L}])(?:\p{Lu}\p{Ll}{0,3}|\p{L})\. $/u
+// “Why?” Anna asked.
+const QUOTED_EXCLAMATION_PATTERN = /[!?…] ?["'”’»](?:\{\d+\})* (?:\{\d+\})*\p{L}$/u
+const CONTEXT_LENGTH = 16
+
+/** CLDR's rules are slow without a JIT, so they only see the context of a candidate that is about to be used. */
+function isSentenceStart(text: string, offset: number, language: string): boolean {
+  const before = text.slice(Math.max(offset - CONTEXT_LENGTH, 0), offset)
+  if (QUOTED_EXCLAMATION_PATTERN.test(before + text.charAt(offset))) return false
+  if (!before.endsWith(". ")) return true
+  if (SHORT_ABBREVIATION_PATTERN.test(before)) return false
+  const sentences = sentenceSplit(`${before}A`, suppressions[getPrimaryLanguage(language)])
+  return sentences.at(-1) === "A"
+}
+
+/**
+ * Splits `text` at sentence boundaries into chunks of at most MAX_CHUNK_LENGTH that concatenate to `text`.
+ * A longer sentence is one chunk.
+ */
+export function splitIntoChunks(text: string, language: string): string[] {
+  if (text.length <= MAX_CHUNK_LENGTH) return [text]
+  const candidates = Array.from(text.matchAll(CANDIDATE_PATTERN), (match) => match.index + match[0].length)
+  const isBoundary = (offset: number): boolean => offset < text.length && isSentenceStart(text, offset, language)
+  const chunks: string[] = []
+  let start = 0
+  let fittingOffsets: number[] = []
+  for (const offset of [...candidates, text.length]) {
+    while (offset - start > MAX_CHUNK_LENGTH && fittingOffsets.length > 0) {
+      const cutIndex = fittingOffsets.findLastIndex(isBoundary)
+      const end = fittingOffsets[cutIndex]
+      fittingOffsets = end === undefined ? [] : fittingOffsets.slice(cutIndex + 1)
+      if (end === undefined) break
+      chunks.push(text.slice(start, end))
+      start = end
+    }
+    fittingOffsets.push(offset)
+  }
+  chunks.push(text.slice(start))
+  return chunks
+}
