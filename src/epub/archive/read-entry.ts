@@ -129,3 +129,17 @@ export function ignoreCorruptEntry(error: unknown): null {
   if (error instanceof EpubError && error.code === "invalid_archive") return null
   throw error
 }
+
+/** The first bytes of `entry`, enough to recognize its format. Empty when it has none or is corrupt. */
+export function readEntryHeader(entry: ArchiveEntry): Promise<Uint8Array> {
+  const stream = (entry.zipObject as StreamableZipObject).internalStream("uint8array")
+  return new Promise((resolve) => {
+    stream.on("data", (chunk) => {
+      stream.pause()
+      resolve(chunk)
+    })
+    stream.on("error", () => resolve(new Uint8Array()))
+    stream.on("end", () => resolve(new Uint8Array()))
+    stream.resume()
+  })
+}

@@ -1,0 +1,46 @@
+import { buildEpub, type EpubOptions, FRENCH_PARAGRAPH, PNG_BYTES } from "@dev/testing/build-epub"
+import { createTimeSlicer } from "../time-slicing"
+import { findCoverEntry } from "./cover"
+import { openPublication } from "./publication"
+
+const IMAGE = { path: "images/a.png", mediaType: "image/png", content: PNG_BYTES }
+const TEXT = `<p>${FRENCH_PARAGRAPH.repeat(2)}</p>`
+const SVG_WRAPPER = '<svg xmlns="http://www.w3.org/2000/svg"><image xlink:href="images/a.png"/></svg>'
+
+async function findCoverPath(options: EpubOptions) {
+  const yieldIfDue = createTimeSlicer()
+  const publication = await openPublication(await buildEpub({ resources: [IMAGE], ...options }), yieldIfDue)
+  return (await findCoverEntry(publication, yieldIfDue))?.path
+}
+
+test.each<[string, EpubOptions]>([
+  ["the cover-image property", { resources: [{ ...IMAGE, properties: "cover-image" }] }],
+  ["a meta element with its id", { metadata: '<meta name="cover" content="resource-1"/>' }],
+  ["a meta element with its href", { metadata: '<meta name="cover" content="images/a.png"/>' }],
+  ["the guide", { guide: '<reference type="cover" href="images/a.png"/>' }],
+  [
+    "a page in the guide",
+    { chapters: [TEXT, '<img src="images/a.png"/>'], guide: '<reference type="cover" href="chapter-2.xhtml"/>' },
+  ],
+  ["its id", { resources: [{ ...IMAGE, id: "Cover.png" }] }],
+  ["an SVG on the first page", { chapters: [SVG_WRAPPER, TEXT] }],
+  [
+    "an SVG file that wraps it",
+    {
+      resources: [
+        IMAGE,
+        { path: "a.svg", mediaType: "image/svg+xml", content: SVG_WRAPPER, properties: "cover-image" },
+      ],
+    },
+  ],
+])("finds the cover by %s", async (_, options) => {
+  expect(await findCoverPath(options)).toBe("OEBPS/images/a.png")
+})
+
+test.each<[string, EpubOptions]>([
+  ["an illustration in the first chapter", { chapters: [`<img src="images/a.png"/>${TEXT}`] }],
+  ["the back cover", { resources: [{ ...IMAGE, id: "back-cover" }] }],
+  ["a declared image that is missing", { resources: [{ ...IMAGE, content: undefined, properties: "cover-image" }] }],
+])("does not take %s as the cover", async (_, options) => {
+  expect(await findCoverPath(options)).toBeUndefined()
+})
