@@ -1,44 +1,37 @@
+import { execFile } from "node:child_process"
 import fs from "node:fs/promises"
 import type { IncomingMessage, ServerResponse } from "node:http"
 import { join } from "node:path"
+import { promisify } from "node:util"
 import downloadableFonts from "@/domain/fonts/font-catalog.json"
 import { type FontCatalogEntry, getPackageFileName } from "@/domain/fonts/font-package"
-import { DOWNLOADABLE_FONT_SOURCES } from "../../scripts/fonts/font-sources"
+import { FONT_CACHE_DIRECTORY, PROJECT_DIRECTORY } from "./font-cache"
 
 const URL_PREFIX = "/fonts/"
 /** Checked-in packages, so that the browser tests need no registry. */
 const PREBUILT_DIRECTORY = join(__dirname, "prebuilt")
-const CACHE_DIRECTORY = join(__dirname, "../../.cache/fonts")
 
-export type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void
+type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void
 
-type PackageIdentity = Pick<FontCatalogEntry, "id" | "sha256">
-
-async function buildPackage({ id, sha256 }: PackageIdentity): Promise<Buffer> {
-  // Imported on demand, because the font tools would slow down every server start.
-  const { buildFontPackage } = await import("../../scripts/fonts/build-font-package")
-  const { fetchSourceFiles } = await import("../../scripts/fonts/source-package")
-  const source = DOWNLOADABLE_FONT_SOURCES.find((candidate) => candidate.id === id)
-  if (!source) throw new Error(`font ${id} is not in DOWNLOADABLE_FONT_SOURCES`)
-  const { entry, bytes } = await buildFontPackage(source, await fetchSourceFiles(source))
-  if (entry.sha256 !== sha256) {
-    throw new Error(`font ${id} has sha256 ${entry.sha256}, expected ${sha256}; run npm run fonts:build`)
-  }
-  return bytes
-}
-
-async function loadPackage(identity: PackageIdentity): Promise<Buffer> {
-  const fileName = getPackageFileName(identity)
-  for (const directory of [PREBUILT_DIRECTORY, CACHE_DIRECTORY]) {
+async function readPackage(fileName: string): Promise<Buffer | null> {
+  for (const directory of [PREBUILT_DIRECTORY, FONT_CACHE_DIRECTORY]) {
     const bytes = await fs.readFile(join(directory, fileName)).catch(() => null)
     if (bytes) return bytes
   }
-  const bytes = await buildPackage(identity)
-  const partialPath = join(CACHE_DIRECTORY, `${fileName}.${process.pid}.partial`)
-  await fs.mkdir(CACHE_DIRECTORY, { recursive: true })
-  await fs.writeFile(partialPath, bytes)
-  await fs.rename(partialPath, join(CACHE_DIRECTORY, fileName))
-  return bytes
+  return null
+}
+
+async function loadPackage(entry: Pick<FontCatalogEntry, "id" | "sha256">): Promise<Buffer> {
+  const fileName = getPackageFileName(entry)
+  const storedBytes = await readPackage(fileName)
+  if (storedBytes) return storedBytes
+
+  // A child process, because compressing a large family would block the bundler for seconds.
+  const buildArguments = ["--import", "tsx", join(__dirname, "cache-font-package.ts"), entry.id]
+  await promisify(execFile)(process.execPath, buildArguments, { cwd: PROJECT_DIRECTORY })
+  const builtBytes = await readPackage(fileName)
+  if (!builtBytes) throw new Error(`font ${entry.id} no longer has sha256 ${entry.sha256}; run npm run fonts:build`)
+  return builtBytes
 }
 
 /** Serves the catalog's packages under /fonts/, building each on its first request. */
