@@ -5,7 +5,7 @@ import { tmpdir } from "node:os"
 import { extname, join, resolve } from "node:path"
 import kotlin from "@ast-grep/lang-kotlin"
 import swift from "@ast-grep/lang-swift"
-import { parse, registerDynamicLanguage } from "@ast-grep/napi"
+import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi"
 
 type NativePlatform = "apple" | "android"
 type ModuleConfig = Partial<Record<NativePlatform, { modules: string[] }>>
@@ -18,14 +18,22 @@ function runTool(commandArguments: string[], workingDirectory = "."): string {
   return execFileSync("npx", ["--no", ...commandArguments], { cwd: workingDirectory, env, encoding: "utf8" })
 }
 
+function listNodes(node: SgNode): SgNode[] {
+  return [node, ...node.children().flatMap(listNodes)]
+}
+
+/** The parser marks unexpected tokens as ERROR, and inserts an empty node for a missing one. */
+function isInvalidNode(node: SgNode): boolean {
+  return node.kind() === "ERROR" || node.text() === ""
+}
+
 function checkSyntax(): void {
   registerDynamicLanguage({ swift, kotlin })
   for (const path of readdirSync(MODULES_DIRECTORY, { recursive: true, encoding: "utf8" })) {
     const language = LANGUAGES_BY_EXTENSION[extname(path)]
     if (!language || path.includes("/build/")) continue
     const root = parse(language, readFileSync(join(MODULES_DIRECTORY, path), "utf8")).root()
-    // The parser marks unexpected tokens as ERROR, and inserts an empty node for a missing one.
-    const invalidNode = root.find({ rule: { any: [{ kind: "ERROR" }, { regex: "^$", pattern: "$NODE" }] } })
+    const invalidNode = listNodes(root).find(isInvalidNode)
     assert(!invalidNode, `Syntax error in ${path} at line ${(invalidNode?.range().start.line ?? 0) + 1}`)
   }
 }
