@@ -109,3 +109,8 @@ export function encodeRun(nodes: ContentNode[]): EncodedRun {
   if (dropCap) markup.dropCap = dropCap
   return { originalText: originalText.trim(), markup }
 }
+
+/** A segment for text outside a content document, such as a title or a navigation label. */
+export function createTextSegment(text: string): EncodedRun {
+  return encodeRun([text])
+}
