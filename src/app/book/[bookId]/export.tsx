@@ -1,1 +1,2 @@
-export { NotFoundScreen as default } from "@/features/shell/not-found-screen"
+export { ExportScreen as default } from "@/features/export/export-screen"
+export { ErrorScreen as ErrorBoundary } from "@/features/shell/error-screen"

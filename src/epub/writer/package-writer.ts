@@ -1,0 +1,83 @@
+import { getTextDirection } from "../language"
+import type { PackageDocument } from "../package/package-document"
+import { NCX_MEDIA_TYPE } from "./media-types"
+import { METADATA_PREFIXES, serializeMetadata } from "./metadata-writer"
+import { createRelativeHref, getOutputPath } from "./output-paths"
+import type { Edition } from "./writer-types"
+import { serializeElement, XML_DECLARATION } from "./xml-writer"
+
+export interface OutputItem {
+  /** An entry path, or the URL of a remote item. */
+  path: string
+  isRemote?: boolean
+  mediaType: string
+  properties: string[]
+}
+
+export interface OutputSpineItem {
+  path: string
+  isLinear: boolean
+  properties: string[]
+}
+
+export function serializeContainer(packagePath: string): string {
+  const rootfile = serializeElement("rootfile", {
+    "full-path": getOutputPath(packagePath),
+    "media-type": "application/oebps-package+xml",
+  })
+  const container = serializeElement(
+    "container",
+    { xmlns: "urn:oasis:names:tc:opendocument:xmlns:container", version: "1.0" },
+    [serializeElement("rootfiles", {}, [rootfile])],
+  )
+  return `${XML_DECLARATION}${container}\n`
+}
+
+function joinProperties(properties: string[]): string | null {
+  return [...new Set(properties)].join(" ") || null
+}
+
+export function serializePackageDocument(
+  source: PackageDocument,
+  edition: Edition,
+  items: OutputItem[],
+  spine: OutputSpineItem[],
+): string {
+  const idsByPath = new Map(items.map(({ path }, index) => [path, `item-${index + 1}`]))
+  const findId = (predicate: (item: OutputItem) => boolean): string | undefined =>
+    idsByPath.get(items.find(predicate)?.path ?? "")
+  const itemElements = items.map(({ path, isRemote, mediaType, properties }) =>
+    serializeElement("item", {
+      id: idsByPath.get(path),
+      href: isRemote ? path : createRelativeHref(source.path, path),
+      "media-type": mediaType,
+      properties: joinProperties(properties),
+    }),
+  )
+  const hasLinearItem = spine.some((item) => item.isLinear)
+  const itemrefElements = spine.map(({ path, isLinear, properties }) =>
+    serializeElement("itemref", {
+      idref: idsByPath.get(path),
+      linear: hasLinearItem && !isLinear && "no",
+      properties: joinProperties(properties),
+    }),
+  )
+  const spineAttributes = {
+    toc: findId((item) => item.mediaType === NCX_MEDIA_TYPE),
+    "page-progression-direction": getTextDirection(edition.targetLang),
+  }
+  const packageAttributes = {
+    xmlns: "http://www.idpf.org/2007/opf",
+    version: "3.0",
+    "unique-identifier": "identifier",
+    "xml:lang": edition.targetLang,
+    prefix: METADATA_PREFIXES,
+  }
+  const coverId = findId((item) => item.properties.includes("cover-image"))
+  const root = serializeElement("package", packageAttributes, [
+    serializeMetadata(source, edition, coverId),
+    serializeElement("manifest", {}, itemElements),
+    serializeElement("spine", spineAttributes, itemrefElements),
+  ])
+  return `${XML_DECLARATION}${root}\n`
+}

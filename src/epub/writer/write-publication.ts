@@ -1,0 +1,138 @@
+import { getTextDirection } from "../language"
+import { findCoverEntry } from "../package/cover"
+import { readNavigation } from "../package/navigation"
+import { getResourceKind } from "../package/package-document"
+import type { Publication } from "../package/publication"
+import type { YieldIfDue } from "../time-slicing"
+import { ArchiveWriter } from "./archive-writer"
+import { encodeDocument, getRootAttributes } from "./document-writer"
+import { MarkupRepairer } from "./markup-repair"
+import { NCX_MEDIA_TYPE, XHTML_MEDIA_TYPE } from "./media-types"
+import { buildNavigationLinks } from "./navigation-links"
+import { serializeNavigationDocument, serializeNcx } from "./navigation-writer"
+import { findUnusedPath, getOutputPath } from "./output-paths"
+import { type OutputItem, type OutputSpineItem, serializeContainer, serializePackageDocument } from "./package-writer"
+import { type LinkableDocument, ReferenceResolver } from "./reference-resolver"
+import { writeResources } from "./resource-writer"
+import { prepareUnlistedDocuments } from "./unlisted-documents"
+import type { Edition, OutputDocument, WriterContext } from "./writer-types"
+
+/** The share of the progress that rendering the documents takes. The rest is the final copy to the file. */
+const DOCUMENT_PROGRESS_SHARE = 0.9
+const SPINE_PROPERTY_PATTERN =
+  /^(?:page-spread-(?:left|right)|rendition:(?:(?:layout|orientation|spread|flow|page-spread)-[a-z-]+|align-x-center))$/
+
+interface WriteOptions {
+  edition: Edition
+  /** The spine's readable documents, in order. */
+  chapters: OutputDocument[]
+  writeChunk: (chunk: Uint8Array) => Promise<void>
+  onProgress: (progress: number) => void
+  yieldIfDue: YieldIfDue
+}
+
+/** A bitmap is not valid in the spine, so the chapter that shows it is written beside it. */
+function getDocumentPath(sourcePath: string): string {
+  return getResourceKind(sourcePath) === "image" ? `${sourcePath}.xhtml` : sourcePath
+}
+
+function describeLinkableDocument({ path, shell, elementIds }: OutputDocument): [string, LinkableDocument] {
+  for (const id of [shell.rootAttributes.id, shell.bodyAttributes.id]) if (id) elementIds.add(id)
+  return [path, { outputPath: getDocumentPath(path), elementIds }]
+}
+
+function getMirroredStartSide({ sourceLang, targetLang }: Edition): WriterContext["mirroredStartSide"] {
+  if (getTextDirection(sourceLang) === getTextDirection(targetLang)) return null
+  return getTextDirection(sourceLang) === "rtl" ? "right" : "left"
+}
+
+async function writeDocument(context: WriterContext, document: OutputDocument): Promise<OutputItem> {
+  const { publication, edition, output, references, mirroredStartSide, yieldIfDue } = context
+  const path = getDocumentPath(document.path)
+  const svgEntry = getResourceKind(path) === "svg" && publication.archive.findEntry(path)
+  if (svgEntry) {
+    output.copyEntry(getOutputPath(path), svgEntry)
+    return { path, mediaType: "image/svg+xml", properties: [] }
+  }
+  const repairer = new MarkupRepairer(path, references, mirroredStartSide)
+  await output.addEntry(getOutputPath(path), await encodeDocument(document, edition, repairer, yieldIfDue))
+  const { properties } = document.shell
+  return {
+    path,
+    mediaType: XHTML_MEDIA_TYPE,
+    properties: repairer.hasRemoteMedia ? [...properties, "remote-resources"] : properties,
+  }
+}
+
+/** A nav document in the spine remains a chapter, and the generated one gets another path. */
+async function writeNavigation(context: WriterContext, chapters: OutputDocument[]): Promise<OutputItem[]> {
+  const { publication, edition, output, references, yieldIfDue } = context
+  const { path: packagePath, navItem, ncxItem } = publication.packageDocument
+  const sourceNavigation = await readNavigation(publication.packageDocument, yieldIfDue)
+  const navigation = {
+    ...buildNavigationLinks(sourceNavigation, chapters, references, edition),
+    title: edition.title,
+    identifier: edition.identifier,
+    rootAttributes: getRootAttributes(edition),
+  }
+  const navPath =
+    navItem && !chapters.some((chapter) => chapter.path === navItem.path)
+      ? navItem.path
+      : findUnusedPath(packagePath, "nav.xhtml", (path) => publication.archive.findEntry(path) !== null)
+  await yieldIfDue()
+  await output.addEntry(getOutputPath(navPath), serializeNavigationDocument(navigation, navPath))
+  const items = [{ path: navPath, mediaType: XHTML_MEDIA_TYPE, properties: ["nav"] }]
+  if (!ncxItem) return items
+  await output.addEntry(getOutputPath(ncxItem.path), serializeNcx(navigation, ncxItem.path))
+  return [...items, { path: ncxItem.path, mediaType: NCX_MEDIA_TYPE, properties: [] }]
+}
+
+/** A link may only point into the spine, so linked documents outside it join it as non-linear items. */
+function buildSpine(context: WriterContext, chapters: OutputDocument[], unlisted: OutputDocument[]): OutputSpineItem[] {
+  const sourceItems = new Map(context.publication.packageDocument.spine.map((item) => [item.item?.path, item]))
+  const linked = unlisted.filter(({ path }) => context.references.linkedPaths.has(path))
+  return [...chapters, ...linked].map(({ path, shell }) => {
+    const { isLinear = false, properties = [] } = sourceItems.get(path) ?? {}
+    const isValidProperty = (property: string): boolean =>
+      SPINE_PROPERTY_PATTERN.test(property) && (!property.endsWith("pre-paginated") || shell.viewport !== null)
+    return { path: getDocumentPath(path), isLinear, properties: properties.filter(isValidProperty) }
+  })
+}
+
+/** Writes `publication` as an EPUB 3 archive in which `chapters` replace its spine documents. */
+export async function writePublication(publication: Publication, options: WriteOptions): Promise<void> {
+  const { edition, chapters, writeChunk, onProgress, yieldIfDue } = options
+  const { archive, packageDocument } = publication
+  const unlisted = await prepareUnlistedDocuments(publication, edition, yieldIfDue)
+  const documents = [...chapters, ...unlisted]
+  const output = new ArchiveWriter(yieldIfDue)
+  const context: WriterContext = {
+    publication,
+    edition,
+    coverEntry: await findCoverEntry(publication, yieldIfDue),
+    output,
+    references: new ReferenceResolver(archive, new Map(documents.map(describeLinkableDocument))),
+    mirroredStartSide: getMirroredStartSide(edition),
+    yieldIfDue,
+  }
+  await output.addEntry("META-INF/container.xml", serializeContainer(packageDocument.path))
+
+  const items: OutputItem[] = []
+  const partCount = documents.reduce((count, document) => count + document.parts.length, 0)
+  let writtenPartCount = 0
+  for (const document of documents) {
+    items.push(await writeDocument(context, document))
+    writtenPartCount += document.parts.length
+    onProgress((DOCUMENT_PROGRESS_SHARE * writtenPartCount) / partCount)
+  }
+  items.push(...(await writeNavigation(context, chapters)))
+  const allItems = items.concat(await writeResources(context, new Set(items.map((item) => item.path))))
+
+  const spine = buildSpine(context, chapters, unlisted)
+  const packageXml = serializePackageDocument(packageDocument, edition, allItems, spine)
+  await output.addEntry(getOutputPath(packageDocument.path), packageXml)
+  await output.writeArchive(async (chunk, progress) => {
+    await writeChunk(chunk)
+    onProgress(DOCUMENT_PROGRESS_SHARE + (1 - DOCUMENT_PROGRESS_SHARE) * progress)
+  })
+}

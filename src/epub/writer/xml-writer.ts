@@ -1,0 +1,29 @@
+import { escapeAttribute } from "../content/serialize"
+
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n'
+
+/** A null, undefined or false value omits the attribute. */
+export type Attributes = Record<string, string | null | undefined | false>
+
+/** XML 1.0 cannot represent these, not even as character references. */
+const FORBIDDEN_CHARACTER_PATTERN = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu
+
+function escapeXml(text: string): string {
+  return escapeAttribute(text.replace(FORBIDDEN_CHARACTER_PATTERN, ""))
+}
+
+export function serializeAttributes(attributes: Attributes): string {
+  return Object.entries(attributes)
+    .map(([name, value]) => (typeof value === "string" ? ` ${name}="${escapeXml(value)}"` : ""))
+    .join("")
+}
+
+/** `children` are serialized elements. */
+export function serializeElement(name: string, attributes: Attributes, children: string[] = []): string {
+  const startTag = `<${name}${serializeAttributes(attributes)}`
+  return children.length === 0 ? `${startTag}/>` : `${startTag}>\n${children.join("\n")}\n</${name}>`
+}
+
+export function serializeTextElement(name: string, attributes: Attributes, text: string): string {
+  return `<${name}${serializeAttributes(attributes)}>${escapeXml(text)}</${name}>`
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { AppText } from "@/components/app-text"
+import { Button } from "@/components/button"
+import { ProgressBar } from "@/components/progress-bar"
+import { useFormatters } from "@/i18n/use-formatters"
+import { useIsPro } from "@/store/entitlement-queries"
+import { ExportAllowance } from "./export-allowance"
+import { ExportNotice } from "./export-notice"
+import { useFreeExportsLeft } from "./export-queries"
+import type { ExportState } from "./use-export-task"
+
+interface ExportActionsProps {
+  state: ExportState
+  onStart: () => void
+  onCancel: () => void
+}
+
+function ExportProgress({ progress, onCancel }: { progress: number; onCancel: () => void }): ReactNode {
+  const { t } = useTranslation()
+  const { formatPercent } = useFormatters()
+  // Cancel is not where Export was, so the second tap of a double tap cannot hit it.
+  return (
+    <View className="gap-3">
+      <View className="items-center">
+        <Button label={t("common.cancel")} variant="text" onPress={onCancel} />
+      </View>
+      <View className="min-h-12 justify-center gap-2">
+        <View className="flex-row justify-between gap-3">
+          <AppText className="shrink" variant="small" weight="600">
+            {t("export.creating")}
+          </AppText>
+          <AppText variant="small" tone="muted" style={{ fontVariant: ["tabular-nums"] }}>
+            {formatPercent(progress)}
+          </AppText>
+        </View>
+        <ProgressBar progress={progress} label={t("export.creating")} />
+      </View>
+    </View>
+  )
+}
+
+export function ExportActions({ state, onStart, onCancel }: ExportActionsProps): ReactNode {
+  const { t } = useTranslation()
+  const isPro = useIsPro()
+  const isLocked = useFreeExportsLeft().data === 0 && !isPro
+  if (state.phase === "running") return <ExportProgress progress={state.progress} onCancel={onCancel} />
+  if (state.phase === "failed") {
+    const cause = t(`export.error.${state.errorCode}`)
+    return (
+      <View className="gap-3">
+        <ExportNotice
+          tone="danger"
+          title={t("export.error.title")}
+          message={isPro ? cause : `${cause} ${t("export.error.notCounted")}`}
+        />
+        <Button label={t("common.retry")} icon="refresh" onPress={onStart} />
+      </View>
+    )
+  }
+  return (
+    <View className="gap-3">
+      <ExportAllowance />
+      <Button
+        label={t(isLocked ? "export.unlockAction" : "export.action")}
+        icon={isLocked ? "lock" : "ios-share"}
+        onPress={onStart}
+      />
+    </View>
+  )
+}
