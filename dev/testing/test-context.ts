@@ -2,8 +2,12 @@ import { createHash, randomUUID } from "node:crypto"
 import fs from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { pathToFileURL } from "node:url"
+import type { Book } from "@/db/book-repository"
+import { importBook } from "@/domain/library/import-book"
 import { refreshEntitlement } from "@/domain/entitlement/entitlement"
 import { createRuntime, type Runtime, startRuntime } from "@/domain/runtime"
+import { startTranslation } from "@/domain/translation/translation-commands"
 import { createDatabase } from "@/services/database"
 import type { DiagnosticEvent } from "@/services/diagnostics"
 import type { Services } from "@/services/services"
@@ -15,6 +19,7 @@ import { FakeSpeech } from "../fakes/fake-speech"
 import { FakeTranslationEngine } from "../fakes/fake-translation-engine"
 import { openNodeConnection } from "../node/node-database"
 import { NodeFileStorage } from "../node/node-file-storage"
+import { buildEpub, type EpubOptions } from "./build-epub"
 
 export interface TestServices extends Services {
   translationEngine: FakeTranslationEngine
@@ -84,6 +89,25 @@ export async function createTestContext(overrides: Partial<Services> = {}): Prom
 export function restartTestContext(context: TestContext): Promise<TestContext> {
   context.stop()
   return createTestContext(context.services)
+}
+
+/** Imports an EPUB, given as bytes or as the options of `buildEpub`. */
+export async function importTestBook(
+  context: TestContext,
+  epub: Uint8Array | EpubOptions = {},
+  { targetLang = "en" } = {},
+): Promise<Book> {
+  const bytes = ArrayBuffer.isView(epub) ? epub : await buildEpub(epub)
+  const path = join(createTemporaryDirectory(), "book.epub")
+  fs.writeFileSync(path, bytes)
+  const document = { uri: pathToFileURL(path).href, name: "book.epub", sizeBytes: bytes.length }
+  return importBook(context, document, { targetLang })
+}
+
+/** Starts the translation, and waits until no book can make progress. */
+export async function translateTestBook(context: TestContext, bookId: string): Promise<void> {
+  await startTranslation(context, bookId)
+  await context.translationQueue.waitUntilIdle()
 }
 
 /** Buys or refunds Pro in the fake store, and waits until the app knows. */

@@ -1,0 +1,131 @@
+import type { SqlConnection } from "@/services/database"
+import { type Segment, type SegmentState, selectSegments } from "./segment-repository"
+
+export interface SegmentChange {
+  id: string
+  state: SegmentState
+  /** Null keeps the stored translation. */
+  translatedText: string | null
+}
+
+export interface LabelResult {
+  originalText: string
+  /** Null marks the label as failed. */
+  translatedText: string | null
+}
+
+const IN_BOOK = "chapter_id IN (SELECT id FROM chapters WHERE book_id = ?1)"
+
+/** In reading order. The conditions repeat those of two partial indexes, so finished work is never scanned. */
+export function listPendingSegments(connection: SqlConnection, bookId: string, limit: number): Promise<Segment[]> {
+  return selectSegments(
+    connection,
+    `JOIN chapters ON chapters.id = chapter_id
+     WHERE book_id = ? AND translated_count + error_count < segment_count AND state = 'pending'
+     ORDER BY spine_index, segment_order LIMIT ?`,
+    [bookId, limit],
+  )
+}
+
+export async function listFailedSegmentIds(connection: SqlConnection, bookId: string): Promise<string[]> {
+  const rows = await connection.getRows<{ id: string }>(
+    `SELECT id FROM segments
+     WHERE chapter_id IN (SELECT id FROM chapters WHERE book_id = ? AND error_count > 0) AND state = 'error'`,
+    [bookId],
+  )
+  return rows.map((row) => row.id)
+}
+
+export async function sumPendingTextLength(connection: SqlConnection, bookId: string): Promise<number> {
+  const [row] = await connection.getRows<{ textLength: number }>(
+    `SELECT total(length(original_text)) AS textLength FROM segments WHERE ${IN_BOOK} AND state = 'pending'`,
+    [bookId],
+  )
+  return row?.textLength ?? 0
+}
+
+/** Adjusts the chapter and book counters by each segment's change of state. Call it in a transaction. */
+export async function saveSegmentChanges(
+  transaction: SqlConnection,
+  bookId: string,
+  changes: SegmentChange[],
+): Promise<void> {
+  const changesJson = JSON.stringify(changes)
+  const selectDeltas = `
+    SELECT chapter_id, sum((value ->> 'state' = 'done') - (state = 'done')) AS translated_delta,
+      sum((value ->> 'state' = 'error') - (state = 'error')) AS error_delta
+    FROM json_each(?1) CROSS JOIN segments ON segments.id = value ->> 'id'`
+  const addDeltas = "translated_count = translated_count + translated_delta, error_count = error_count + error_delta"
+
+  await transaction.runStatement(
+    `UPDATE chapters SET ${addDeltas} FROM (${selectDeltas} GROUP BY chapter_id) WHERE id = chapter_id`,
+    [changesJson],
+  )
+  await transaction.runStatement(
+    `UPDATE books SET ${addDeltas}, updated_at = ?3 FROM (${selectDeltas}) WHERE id = ?2 AND chapter_id IS NOT NULL`,
+    [changesJson, bookId, new Date().toISOString()],
+  )
+  await transaction.runStatement(
+    `UPDATE segments SET state = value ->> 'state',
+       translated_text = coalesce(value ->> 'translatedText', translated_text)
+     FROM json_each(?) WHERE segments.id = value ->> 'id'`,
+    [changesJson],
+  )
+}
+
+/** In insertion order, which starts with the title. */
+export async function listPendingLabels(connection: SqlConnection, bookId: string, limit: number): Promise<string[]> {
+  const rows = await connection.getRows<{ text: string }>(
+    "SELECT original_text AS text FROM labels WHERE book_id = ? AND state = 'pending' ORDER BY rowid LIMIT ?",
+    [bookId, limit],
+  )
+  return rows.map((row) => row.text)
+}
+
+export async function saveLabelResults(
+  connection: SqlConnection,
+  bookId: string,
+  results: LabelResult[],
+): Promise<void> {
+  await connection.runStatement(
+    `UPDATE labels SET state = iif(value ->> 'translatedText' IS NULL, 'error', 'done'),
+       translated_text = coalesce(value ->> 'translatedText', translated_text)
+     FROM json_each(?) WHERE book_id = ? AND original_text = value ->> 'originalText'`,
+    [JSON.stringify(results), bookId],
+  )
+}
+
+export async function markFailedLabelsPending(connection: SqlConnection, bookId: string): Promise<void> {
+  await connection.runStatement("UPDATE labels SET state = 'pending' WHERE book_id = ? AND state = 'error'", [bookId])
+}
+
+/** Discards the engine's translations and keeps the user's edits. Call it in a transaction. */
+export async function discardTranslations(transaction: SqlConnection, bookId: string): Promise<void> {
+  const reset = "SET state = 'pending', translated_text = NULL WHERE (state != 'pending' OR translated_text NOT NULL)"
+  for (const sql of [
+    `UPDATE segments ${reset} AND ${IN_BOOK}`,
+    `UPDATE labels ${reset} AND book_id = ?1`,
+    "UPDATE chapters SET translated_count = 0, error_count = 0 WHERE book_id = ?1",
+    "UPDATE books SET translated_count = 0, error_count = 0 WHERE id = ?1",
+  ]) {
+    await transaction.runStatement(sql, [bookId])
+  }
+}
+
+/** Whether the user wrote anything in the target language: an edit, or the target text of a glossary term. */
+export async function hasUserTranslations(connection: SqlConnection, bookId: string): Promise<boolean> {
+  const rows = await connection.getRows(
+    `SELECT 1 FROM glossary_terms WHERE book_id = ?1 AND target_text NOT NULL
+     UNION ALL SELECT 1 FROM segments WHERE ${IN_BOOK} AND edited_text NOT NULL LIMIT 1`,
+    [bookId],
+  )
+  return rows.length > 0
+}
+
+/** Glossary terms that are kept unchanged apply to any target language, so they stay. */
+export async function discardUserTranslations(transaction: SqlConnection, bookId: string): Promise<void> {
+  await transaction.runStatement(`UPDATE segments SET edited_text = NULL WHERE ${IN_BOOK} AND edited_text NOT NULL`, [
+    bookId,
+  ])
+  await transaction.runStatement("DELETE FROM glossary_terms WHERE book_id = ? AND target_text NOT NULL", [bookId])
+}
