@@ -1,1 +1,2 @@
-export { NotFoundScreen as default } from "@/features/shell/not-found-screen"
+export { SettingsScreen as default } from "@/features/settings/settings-screen"
+export { ErrorScreen as ErrorBoundary } from "@/features/shell/error-screen"
