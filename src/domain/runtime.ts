@@ -5,6 +5,7 @@ import { reportCrash } from "./diagnostics/crash-report"
 import { applyOptOut } from "./diagnostics/opt-out"
 import type { DomainContext } from "./domain-context"
 import { watchEntitlement } from "./entitlement/entitlement"
+import { removeInterruptedExports } from "./export/export-files"
 import { removeOrphanedFonts } from "./fonts/font-storage"
 import { removeInterruptedImports } from "./library/delete-book"
 import { TranslationQueue } from "./translation/translation-queue"
@@ -21,7 +22,7 @@ export function createRuntime(services: Services): Runtime {
 /** Resolves once the database can be read. It waits neither for the store nor for a translation. */
 export async function startRuntime(runtime: Runtime): Promise<Unsubscribe> {
   await migrateDatabase(runtime.database)
-  for (const removeLeftovers of [removeInterruptedImports, removeOrphanedFonts]) {
+  for (const removeLeftovers of [removeInterruptedImports, removeInterruptedExports, removeOrphanedFonts]) {
     // Leftovers only use space and the next launch tries again, so a failure must not block the library.
     await removeLeftovers(runtime).catch(() => undefined)
   }

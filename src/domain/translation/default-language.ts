@@ -1,18 +1,19 @@
+import { getPrimaryLanguage } from "@/epub/language"
 import type { DomainContext } from "../domain-context"
-import { normalizeLanguageTag } from "../library/detect-language"
 import { loadPreferences } from "../preferences"
 
 const FALLBACK_LANGUAGE = "en"
 
 type DeviceContext = Pick<DomainContext, "translationEngine" | "getDeviceLanguages">
 
+function getScript(tag: string): string | undefined {
+  return new Intl.Locale(tag).maximize().script
+}
+
 function findSupportedTag(deviceTag: string, supportedTags: string[]): string | undefined {
-  const language = normalizeLanguageTag(deviceTag)
-  return (
-    supportedTags.find((tag) => tag === deviceTag) ??
-    supportedTags.find((tag) => normalizeLanguageTag(tag) === language) ??
-    supportedTags.find((tag) => tag.split("-")[0] === language.split("-")[0])
-  )
+  const variants = supportedTags.filter((tag) => getPrimaryLanguage(tag) === getPrimaryLanguage(deviceTag))
+  if (variants.includes(deviceTag)) return deviceTag
+  return variants.find((tag) => getScript(tag) === getScript(deviceTag)) ?? variants[0]
 }
 
 /** The first of the device's languages that the engine translates into, as the engine tags it. */
@@ -21,7 +22,7 @@ export async function resolveDeviceTargetLang(context: DeviceContext): Promise<s
   // An import must not fail because the engine is unavailable.
   const supportedTags = await context.translationEngine
     .getSupportedLanguages()
-    .catch(() => deviceTags.map(normalizeLanguageTag))
+    .catch(() => deviceTags.map(getPrimaryLanguage))
   return deviceTags.map((tag) => findSupportedTag(tag, supportedTags)).find(Boolean) ?? FALLBACK_LANGUAGE
 }
 

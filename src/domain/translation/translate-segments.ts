@@ -1,8 +1,7 @@
 import type { Segment } from "@/db/segment-repository"
 import type { LabelResult, SegmentChange } from "@/db/translation-repository"
-import { hasLetter } from "@/epub/content/characters"
 import type { EncodedRun, GlossaryTerm } from "@/epub/content/content-types"
-import { formatPieces } from "@/epub/content/placeholders"
+import { createTextSegment } from "@/epub/content/encode-run"
 import { getPlainText } from "@/epub/content/plain-text"
 import { createFallbackRequest, createTranslationRequest } from "@/epub/content/translation-request"
 import { type EngineSession, translateRequests } from "./translate-requests"
@@ -39,14 +38,11 @@ export async function translateSegments(session: TranslationSession, segments: S
   })
 }
 
-/** A label without letters, such as a page number, is its own translation. */
 export async function translateLabels(session: TranslationSession, labels: string[]): Promise<LabelResult[]> {
-  const textLabels = labels.filter((label) => hasLetter(label))
-  const runs = textLabels.map((label) => ({ originalText: formatPieces([label]), markup: {} }))
+  const runs = labels.map((label) => ({ label, ...createTextSegment(label) }))
   const translations = await translateRuns(session, runs)
-  return labels.map((label) => {
-    if (!hasLetter(label)) return { originalText: label, translatedText: label }
-    const translation = translations[textLabels.indexOf(label)]
-    return { originalText: label, translatedText: translation ? getPlainText(translation, {}) : null }
+  return runs.map(({ label, markup }, index) => {
+    const translation = translations[index]
+    return { originalText: label, translatedText: translation ? getPlainText(translation, markup) : null }
   })
 }

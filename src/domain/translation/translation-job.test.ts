@@ -91,16 +91,13 @@ describe("labels", () => {
     expect(firstTexts).toEqual([getNumberedText(0), "Le Livre", getNumberedText(20)])
   })
 
-  test.each([
-    ["12", "12"],
-    ["Ensemble {1}", "[fr→en] Ensemble {1}"],
-  ])("translates the title %j as %j", async (title, expectedTitle) => {
+  test("keeps text that resembles a placeholder", async () => {
     const context = await createTestContext()
-    const book = await importTestBook(context, { title })
+    const book = await importTestBook(context, { title: "Ensemble {1}" })
 
     await translateTestBook(context, book.id)
 
-    expect((await readBook(context, book.id)).translatedTitle).toBe(expectedTitle)
+    expect((await readBook(context, book.id)).translatedTitle).toBe("[fr→en] Ensemble {1}")
   })
 
   test("finishes the book when a label fails", async () => {
