@@ -46,7 +46,7 @@ export function RootLayout(): ReactNode {
           options={{ headerShown: false, gestureEnabled: false, animation: "fade" }}
         />
         <Stack.Screen name="book/[bookId]/export" options={{ presentation: "modal" }} />
-        <Stack.Screen name="paywall" options={{ presentation: "modal" }} />
+        <Stack.Screen name="paywall" options={{ presentation: "modal", headerShown: false }} />
       </Stack>
       <ToastHost />
     </ThemeProvider>
