@@ -5,7 +5,7 @@ import { join } from "node:path"
 import { type Font, listFonts } from "@/domain/fonts/font-catalog"
 import type { Downloader } from "@/services/downloader"
 import type { FileStorage } from "@/services/file-storage"
-import { createTestContext, createTestServices, setPro, type TestContext } from "./test-context"
+import { createTestContext, setPro, type TestContext } from "./test-context"
 
 export const BUNDLED_FONTS_DIRECTORY = join(__dirname, "../../assets/fonts")
 
@@ -61,29 +61,24 @@ interface DownloadFixture {
   requestedUrls: string[]
 }
 
-/** A Pro user, and a host that answers request n with `responders[n]` and all later ones with the last. */
-export async function createDownloadFixture(responders: Responder[] = [sendPackage]): Promise<DownloadFixture> {
+/**
+ * Gives the user Pro, and starts a host that answers request n with `responders[n]` and all later ones with the
+ * last. `baseContext` supplies the database and the files.
+ */
+export async function createDownloadFixture(
+  responders: Responder[] = [sendPackage],
+  baseContext?: TestContext,
+): Promise<DownloadFixture> {
   const requestedUrls: string[] = []
   const fontBaseUrl = await startLoopbackServer((request, response) => {
     const respond = responders[Math.min(requestedUrls.length, responders.length - 1)] as Responder
     requestedUrls.push(request.url ?? "")
     respond(response)
   })
-  const services = createTestServices({ fontBaseUrl })
-  const context = await createTestContext({ ...services, downloader: createStreamingDownloader(services.fileStorage) })
+  const storageContext = baseContext ?? (await createTestContext())
+  const context = { ...storageContext, fontBaseUrl, downloader: createStreamingDownloader(storageContext.fileStorage) }
   await setPro(context, true)
   const sha256 = await context.computeSha256(PACKAGE_BYTES)
-  return {
-    context,
-    font: { ...(await findFont(context, "lora")), sizeBytes: PACKAGE_BYTES.length, sha256 },
-    requestedUrls,
-  }
-}
-
-/** The relative path of every stored file. */
-export function listStoredFiles({ fileStorage: { rootDirectory } }: TestContext): string[] {
-  return fs
-    .readdirSync(rootDirectory, { recursive: true, encoding: "utf8" })
-    .filter((path) => fs.statSync(join(rootDirectory, path)).isFile())
-    .sort()
+  const font = { ...(await findFont(context, "lora")), sizeBytes: PACKAGE_BYTES.length, sha256 }
+  return { context, font, requestedUrls }
 }

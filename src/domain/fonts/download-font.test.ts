@@ -1,12 +1,6 @@
 import { basename } from "node:path"
-import {
-  createDownloadFixture,
-  findFont,
-  listStoredFiles,
-  PACKAGE_BYTES,
-  type Responder,
-  sendPackage,
-} from "@dev/testing/font-fixtures"
+import { listStoredFiles } from "@dev/testing/fault-injection"
+import { createDownloadFixture, findFont, PACKAGE_BYTES, type Responder, sendPackage } from "@dev/testing/font-fixtures"
 import { createTestContext, setPro } from "@dev/testing/test-context"
 import { ProRequiredError } from "../entitlement/pro-rules"
 import { downloadFont } from "./download-font"

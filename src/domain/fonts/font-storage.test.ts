@@ -1,4 +1,5 @@
-import { createDownloadFixture, findFont, listStoredFiles } from "@dev/testing/font-fixtures"
+import { listStoredFiles } from "@dev/testing/fault-injection"
+import { createDownloadFixture, findFont } from "@dev/testing/font-fixtures"
 import { setPro } from "@dev/testing/test-context"
 import { listDownloadedFonts, saveDownloadedFont } from "@/db/font-repository"
 import { FONTS_DIRECTORY } from "../storage-paths"

@@ -1,7 +1,9 @@
+import type { QueryClient } from "@tanstack/react-query"
 import { create } from "zustand"
 import { downloadFont, FontDownloadError, type FontDownloadErrorCode } from "@/domain/fonts/download-font"
 import type { Font } from "@/domain/fonts/font-catalog"
 import type { Runtime } from "@/domain/runtime"
+import { queryKeys } from "@/store/query-keys"
 
 export type FontDownload =
   | { state: "downloading"; progress: number; controller: AbortController }
@@ -22,6 +24,7 @@ export function useFontDownload(fontId: string): FontDownload | undefined {
 /** Resolves with "cancelled" at once when the font is already downloading. */
 export async function startFontDownload(
   runtime: Runtime,
+  queryClient: QueryClient,
   font: Font,
 ): Promise<"downloaded" | "cancelled" | FontDownloadErrorCode> {
   if (useDownloadStore.getState()[font.id]?.state === "downloading") return "cancelled"
@@ -36,6 +39,8 @@ export async function startFontDownload(
   onProgress(0)
   try {
     const outcome = await downloadFont(runtime, font, { onProgress, signal })
+    // Otherwise the reader could see the font selected but not yet downloaded, and flash the system font.
+    await queryClient.refetchQueries({ queryKey: queryKeys.fonts })
     updateDownload(undefined)
     return signal.aborted ? "cancelled" : outcome
   } catch (error) {

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { Circle } from "react-native-progress"
 import { AppText } from "@/components/app-text"
 import { Badge } from "@/components/badge"
 import { Icon } from "@/components/icon"
+import { ProgressRing } from "@/components/progress-ring"
 import { Touchable } from "@/components/touchable"
 import { usePalette } from "@/design/palette-context"
 import { canUseFont } from "@/domain/entitlement/pro-rules"
@@ -49,18 +49,9 @@ function RowLayout({ name, detail, isFailed, accessory, label, isSelected, onPre
 function DownloadRing({ progress }: { progress: number }): ReactNode {
   const palette = usePalette()
   return (
-    <View aria-hidden className="items-center justify-center">
-      <Circle
-        size={28}
-        thickness={2.5}
-        borderWidth={0}
-        animated={false}
-        progress={progress}
-        color={palette.accent}
-        unfilledColor={palette.border}
-      />
-      <View className="absolute h-2.5 w-2.5 rounded-sm" style={{ backgroundColor: palette.accent }} />
-    </View>
+    <ProgressRing progress={progress} size={28} strokeWidth={2.5}>
+      <View className="h-2.5 w-2.5 rounded-sm" style={{ backgroundColor: palette.accent }} />
+    </ProgressRing>
   )
 }
 

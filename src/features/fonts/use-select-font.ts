@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import { create } from "zustand"
 import { playSelectionHaptic } from "@/components/haptics"
@@ -19,6 +20,7 @@ const latestChoiceStore = create<{ fontId: string | null }>(() => ({ fontId: nul
 export function useSelectFont(onRequirePro?: () => Promise<boolean>): (font: Font | null) => void {
   const { t } = useTranslation()
   const runtime = useRuntime()
+  const queryClient = useQueryClient()
   const isPro = useIsPro()
   const updatePreferences = useUpdatePreferences()
 
@@ -28,7 +30,7 @@ export function useSelectFont(onRequirePro?: () => Promise<boolean>): (font: Fon
     latestChoiceStore.setState({ fontId })
     playSelectionHaptic()
     if (font && font.state !== "downloaded") {
-      const outcome = await startFontDownload(runtime, font)
+      const outcome = await startFontDownload(runtime, queryClient, font)
       if (outcome === "cancelled") return
       if (outcome !== "downloaded") return showToast(t("fonts.downloadFailed", { family: font.family }), "danger")
     }
