@@ -7,6 +7,8 @@ import { Sheet } from "@/components/sheet"
 import { useRuntime } from "@/store/runtime-context"
 import { diagnostics } from "../dev-fakes"
 import { BILLING_SCENARIO_GROUPS, ENGINE_SCENARIO_GROUPS, type ScenarioGroup } from "./fake-scenarios"
+import { resetInstallation } from "./reset-installation"
+import { loadSampleLibrary } from "./sample-library"
 
 const useIsMenuOpen = create(() => false)
 
@@ -40,8 +42,29 @@ function ScenarioRow({ group }: { group: ScenarioGroup }): ReactNode {
 }
 
 function DevMenuContent(): ReactNode {
+  const runtime = useRuntime()
+
+  function loadLibrary(): void {
+    closeDevMenu()
+    void loadSampleLibrary(runtime)
+  }
+
   return (
     <>
+      <ListGroup>
+        <ListRow
+          icon="library-books"
+          title="Load a library with every status"
+          detail="Replaces your books"
+          onPress={loadLibrary}
+        />
+        <ListRow
+          icon="restart-alt"
+          title="Reset to a fresh install"
+          isDestructive
+          onPress={() => void resetInstallation(runtime)}
+        />
+      </ListGroup>
       <ListGroup title="Translation engine">
         {ENGINE_SCENARIO_GROUPS.map((group) => (
           <ScenarioRow key={group.title} group={group} />

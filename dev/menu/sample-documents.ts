@@ -2,11 +2,13 @@ import { TEMPORARY_DIRECTORY } from "@/domain/storage-paths"
 import type { PickedDocument } from "@/services/document-picker"
 import type { FileStorage } from "@/services/file-storage"
 import { buildSampleEpub } from "../samples/build-sample-epub"
-import type { SampleBook } from "../samples/sample-types"
+import { getSampleStory } from "../samples/sample-books"
+import type { SampleId } from "../samples/sample-types"
 
-export async function createSampleDocument(fileStorage: FileStorage, sample: SampleBook): Promise<PickedDocument> {
-  const bytes = await buildSampleEpub(sample)
-  const path = `${TEMPORARY_DIRECTORY}/samples/${sample.fileName}`
+export async function createSampleDocument(fileStorage: FileStorage, sampleId: SampleId): Promise<PickedDocument> {
+  const { fileName } = getSampleStory(sampleId)
+  const bytes = await buildSampleEpub({ id: sampleId })
+  const path = `${TEMPORARY_DIRECTORY}/samples/${fileName}`
   await fileStorage.writeFile(path, bytes)
-  return { uri: fileStorage.getUri(path), name: sample.fileName, sizeBytes: bytes.length }
+  return { uri: fileStorage.getUri(path), name: fileName, sizeBytes: bytes.length }
 }

@@ -31,7 +31,7 @@ export function createSamplePicker({
       const choice = await new Promise<PickerChoice>((resolve) => usePendingPick.setState({ resolve }))
       await waitForSheetDismissal()
       if (choice === "file") return documentPicker.pickDocuments()
-      return choice ? [await createSampleDocument(fileStorage, choice)] : []
+      return choice ? [await createSampleDocument(fileStorage, choice.id)] : []
     },
   }
 }
