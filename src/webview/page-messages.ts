@@ -2,9 +2,13 @@ import { z } from "zod"
 
 // The page imports only the types of this module, which keeps zod out of its bundle.
 
+const positionSchema = z.object({ segmentOrder: z.int(), characterOffset: z.int() })
+
 const locationSchema = z.object({
   partIndex: z.int(),
-  position: z.object({ segmentOrder: z.int(), characterOffset: z.int() }),
+  position: positionSchema,
+  /** Where the page begins, and where the next one does; null on the last page of the part. */
+  bounds: z.object({ start: positionSchema, end: positionSchema.nullable() }),
   /** The first and last passage with text on the page; null on a page without text. */
   visibleRange: z.object({ firstOrder: z.int(), lastOrder: z.int() }).nullable(),
   /** The index of the page, and the page count, within what this part holds of the current section. */
@@ -28,8 +32,9 @@ const selectionSchema = z.object({
 const pageMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("ready") }),
   z.object({ type: z.literal("partRequested"), requestId: z.int(), partIndex: z.int() }),
+  z.object({ type: z.literal("partEvicted"), partIndex: z.int() }),
   z.object({ type: z.literal("locationChanged"), location: locationSchema }),
-  z.object({ type: z.literal("selectionChanged"), selection: selectionSchema.nullable() }),
+  z.object({ type: z.literal("selectionChanged"), selection: selectionSchema }),
   z.object({ type: z.literal("centerTapped") }),
   z.object({ type: z.literal("endReached") }),
   z.object({ type: z.literal("loadFailed") }),

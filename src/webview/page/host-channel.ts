@@ -11,10 +11,7 @@ export function postToHost(message: PageMessage): void {
 }
 
 export function listenToHost(listener: (message: HostMessage) => void): void {
-  // iOS dispatches on the window and Android on the document; a capturing listener receives both.
-  window.addEventListener("message", (event: MessageEvent<string>) => listener(JSON.parse(event.data) as HostMessage), {
-    capture: true,
-  })
+  window.addEventListener("message", (event: MessageEvent<string>) => listener(JSON.parse(event.data) as HostMessage))
 }
 
 export function requestPart(partIndex: number): Promise<PagePart | null> {

@@ -96,7 +96,8 @@ document.addEventListener("keydown", (event) => {
 })
 
 document.addEventListener("selectionchange", () => {
-  postToHost({ type: "selectionChanged", selection: paginator.view && describeSelection(paginator.view) })
+  const selection = paginator.view && describeSelection(paginator.view)
+  if (selection) postToHost({ type: "selectionChanged", selection })
 })
 
 window.addEventListener("resize", () => {

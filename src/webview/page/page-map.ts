@@ -33,6 +33,7 @@ export interface Anchor extends PassagePosition {
 export class PageMap {
   readonly layoutKey: string
   readonly pageCount: number
+  private readonly anchors = new Map<number, Anchor>()
   private readonly passageSpans: PassageSpan[] = []
   private readonly figureSpans: (PageSpan & { element: Element })[] = []
 
@@ -66,6 +67,12 @@ export class PageMap {
 
   /** The first thing that `pageIndex` shows. */
   findAnchor(pageIndex: number): Anchor {
+    const anchor = this.anchors.get(pageIndex) ?? this.measureAnchor(pageIndex)
+    this.anchors.set(pageIndex, anchor)
+    return anchor
+  }
+
+  private measureAnchor(pageIndex: number): Anchor {
     const { firstSegmentOrder } = this.view.part
     if (pageIndex === 0) return { segmentOrder: firstSegmentOrder, characterOffset: 0 }
 

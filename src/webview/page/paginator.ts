@@ -2,6 +2,7 @@ import type { PageLocation } from "../page-messages"
 import type { SegmentUpdate, TurnDirection } from "../protocol"
 import { postToHost } from "./host-channel"
 import type { PageLayout } from "./page-layout"
+import { describeLocation, getPosition } from "./page-location"
 import type { Anchor } from "./page-map"
 import { PageStrip, TURN_DURATION_MS } from "./page-strip"
 import { PartCache } from "./part-cache"
@@ -59,11 +60,11 @@ export class Paginator {
 
   async reload(): Promise<void> {
     const { view, pendingJump } = this
-    const { segmentOrder, characterOffset } = this.anchor
+    const position = getPosition(this.anchor)
     this.layoutRevision++
     this.cache.evict([], view)
     if (pendingJump) await this.goTo(pendingJump.partIndex, pendingJump.findAnchor)
-    else if (view) await this.goTo(view.part.index, () => ({ segmentOrder, characterOffset }), "layout")
+    else if (view) await this.goTo(view.part.index, () => position, "layout")
   }
 
   /** Call after the layout has changed. The adjacent parts follow later, which keeps a slider responsive. */
@@ -155,28 +156,10 @@ export class Paginator {
     this.view = view
     this.pageIndex = pageIndex
     this.anchor = anchor
-    postToHost({ type: "locationChanged", location: this.describeLocation(view, cause) })
+    const location = { ...describeLocation(view, pageIndex, anchor), cause, layoutRevision: this.layoutRevision }
+    postToHost({ type: "locationChanged", location })
     this.strip.moveTo(view.firstStripIndex + pageIndex, { isAnimated })
     this.scheduleAdjacentViews()
-  }
-
-  private describeLocation(view: PartView, cause: PageLocation["cause"]): PageLocation {
-    const { pageIndex, layoutRevision } = this
-    const { segmentOrder, characterOffset } = this.anchor
-    const pageMap = view.getPageMap()
-    const section = pageMap.findSectionSpan(segmentOrder)
-    const firstPage = Math.min(section.firstPage, pageIndex)
-    return {
-      partIndex: view.part.index,
-      position: { segmentOrder, characterOffset },
-      visibleRange: pageMap.findVisibleRange(pageIndex),
-      sectionPageIndex: pageIndex - firstPage,
-      sectionPageCount: Math.max(section.lastPage, pageIndex) - firstPage + 1,
-      partPageCount: pageMap.pageCount,
-      isLastPage: view.part.nextIndex === null && pageIndex === pageMap.pageCount - 1,
-      layoutRevision,
-      cause,
-    }
   }
 
   /** Waits for the turn to end, so that laying out another part never competes with the animation. */

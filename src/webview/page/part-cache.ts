@@ -1,4 +1,4 @@
-import { requestPart } from "./host-channel"
+import { postToHost, requestPart } from "./host-channel"
 import type { PageLayout } from "./page-layout"
 import { PartView } from "./part-view"
 
@@ -60,6 +60,7 @@ export class PartCache {
     for (const [partIndex, { view }] of this.entries) {
       if (retainedIndexes.includes(partIndex)) continue
       this.entries.delete(partIndex)
+      postToHost({ type: "partEvicted", partIndex })
       if (view !== visibleView) view?.element.remove()
     }
   }

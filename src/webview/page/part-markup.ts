@@ -62,7 +62,7 @@ export function parseMarkup(html: string, documentUri: string): DocumentFragment
 
 function createContainer(tagName: "html" | "body", attributes: Record<string, string>): HTMLElement {
   const element = document.createElement(tagName)
-  for (const name of ["id", "class", "lang", "epub:type"]) {
+  for (const name of ["id", "class", "epub:type"]) {
     if (attributes[name]) setAttribute(element, name, attributes[name])
   }
   return element

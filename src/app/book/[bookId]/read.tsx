@@ -1,1 +1,2 @@
-export { NotFoundScreen as default } from "@/features/shell/not-found-screen"
+export { ReaderScreen as default } from "@/features/reader/reader-screen"
+export { ErrorScreen as ErrorBoundary } from "@/features/shell/error-screen"

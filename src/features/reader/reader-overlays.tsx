@@ -1,0 +1,64 @@
+import { useFocusEffect, useIsFocused } from "expo-router"
+import { StatusBar } from "expo-status-bar"
+import type { ReactNode } from "react"
+import { BackHandler, Platform } from "react-native"
+import { usePalette } from "@/design/palette-context"
+import { AppearanceSheet } from "@/features/appearance/appearance-sheet"
+import { ReaderChrome } from "./chrome/reader-chrome"
+import { ContentsSheet } from "./contents-sheet"
+import { FinishedPage } from "./finished-page"
+import { NoteSheet } from "./note-sheet"
+import { useReaderBook, useReaderSession, useReaderSheet, useReaderState } from "./reader-context"
+import { showOverlay } from "./session/reader-store"
+import { SheetSlot } from "./tool-slots"
+import { useReaderLayout } from "./use-reader-layout"
+
+function ReaderStatusBar(): ReactNode {
+  const { isDark } = usePalette()
+  const { isCompact } = useReaderLayout()
+  const isReading = useReaderState((state) => state.overlay === "none")
+  return useIsFocused() && <StatusBar style={isDark ? "light" : "dark"} hidden={isReading || isCompact} animated />
+}
+
+/** Android's back action closes the pills or the last page before the reader. A sheet handles the action itself. */
+function useBackAction(): void {
+  const { store } = useReaderSession()
+  useFocusEffect(() => {
+    if (Platform.OS !== "android") return
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      const { overlay } = store.getState()
+      if (overlay === "none" || overlay === "controls") return false
+      showOverlay(store, "none")
+      return true
+    })
+    return () => subscription.remove()
+  })
+}
+
+function ReaderAppearanceSheet(): ReactNode {
+  const { isOpen, open, close } = useReaderSheet("appearance")
+  const { sourceLang, targetLang } = useReaderBook()
+  return <AppearanceSheet isOpen={isOpen} onOpen={open} onClose={close} languages={[targetLang, sourceLang]} />
+}
+
+/** Mounted after the first page is on screen, so that it does not delay the text. */
+export function ReaderOverlays(): ReactNode {
+  const hasPage = useReaderState((state) => state.page !== null && !state.hasFailed)
+  const isFinished = useReaderState((state) => state.overlay === "finished")
+  useBackAction()
+  return (
+    <>
+      <ReaderStatusBar />
+      {hasPage && (
+        <>
+          <ReaderChrome />
+          <ContentsSheet />
+          <ReaderAppearanceSheet />
+          <NoteSheet />
+          <SheetSlot />
+        </>
+      )}
+      {isFinished && <FinishedPage />}
+    </>
+  )
+}
