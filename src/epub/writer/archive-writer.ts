@@ -54,9 +54,10 @@ async function generateZip(zip: JSZip, writeChunk: ChunkWriter, yieldIfDue: Yiel
     while (!state.isFinished && Date.now() < deadlineMs)
     stream.pause()
     if (errors[0]) throw errors[0]
-    if (state.isFinished || state.byteCount >= WRITE_SIZE_BYTES) await flushChunks()
+    if (state.byteCount >= WRITE_SIZE_BYTES) await flushChunks()
     await yieldIfDue()
   }
+  await flushChunks()
 }
 
 /** Collects the entries of an EPUB archive in compressed form, and then streams the archive. */

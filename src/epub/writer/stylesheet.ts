@@ -23,6 +23,10 @@ function swapSide(text: string): string {
 function mirrorDeclaration(declaration: Declaration, value: Value, startSide: "left" | "right"): void {
   const property = declaration.property.toLowerCase()
   if (SIDE_PROPERTY_PATTERN.test(property)) declaration.property = swapSide(property)
+  const [top, right, bottom, left] = value.children.toArray()
+  if (/^(?:margin|padding)$/.test(property) && top && right && bottom && left) {
+    value.children.fromArray([top, left, bottom, right])
+  }
   const keyword = value.children.first
   if (keyword?.type !== "Identifier") return
   const side = keyword.name.toLowerCase()

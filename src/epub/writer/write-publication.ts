@@ -94,7 +94,7 @@ function buildSpine(context: WriterContext, chapters: OutputDocument[], unlisted
   return [...chapters, ...linked].map(({ path, shell }) => {
     const { isLinear = false, properties = [] } = sourceItems.get(path) ?? {}
     const isValidProperty = (property: string): boolean =>
-      SPINE_PROPERTY_PATTERN.test(property) && (!property.endsWith("pre-paginated") || shell.viewport !== null)
+      SPINE_PROPERTY_PATTERN.test(property) && (!property.endsWith("pre-paginated") || Boolean(shell.viewport))
     return { path: getDocumentPath(path), isLinear, properties: properties.filter(isValidProperty) }
   })
 }

@@ -1,0 +1,101 @@
+import fs from "node:fs/promises"
+import { tmpdir } from "node:os"
+import { basename, join } from "node:path"
+import { pathToFileURL } from "node:url"
+import { type BookStatus, findBook } from "@/db/book-repository"
+import { refreshEntitlement } from "@/domain/entitlement/entitlement"
+import { exportBook } from "@/domain/export/export-book"
+import { ExportError } from "@/domain/export/export-error"
+import { importBook } from "@/domain/library/import-book"
+import { ImportError } from "@/domain/library/import-error"
+import { createRuntime, type Runtime, startRuntime } from "@/domain/runtime"
+import { changeBookLanguages } from "@/domain/translation/book-languages"
+import { startTranslation } from "@/domain/translation/translation-commands"
+import type { ReadingMode } from "@/epub/content/content-types"
+import type { TranslationEngine } from "@/services/translation-engine"
+import { openNodeConnection } from "./node-database"
+import { createNodeServices } from "./node-services"
+
+export interface TranslateOptions {
+  bookPath: string
+  targetLang: string
+  /** Overrides the detected language. */
+  sourceLang?: string
+  modes: ReadingMode[]
+  outputDirectory: string
+  engine: TranslationEngine
+}
+
+export interface TranslateReport {
+  /** "rejected" when the import fails. */
+  status: BookStatus | "rejected"
+  errorCode: string | null
+  sourceLang: string | null
+  segmentCount: number
+  errorCount: number
+  durationMs: { import: number; translate: number; export: number }
+}
+
+/** Fills `report` as the steps finish. */
+async function runSteps(runtime: Runtime, options: TranslateOptions, report: TranslateReport): Promise<void> {
+  const { bookPath, targetLang, sourceLang, modes, outputDirectory } = options
+
+  async function measureStep<Result>(
+    name: keyof typeof report.durationMs,
+    step: () => Promise<Result>,
+  ): Promise<Result> {
+    const startMs = performance.now()
+    return step().finally(() => (report.durationMs[name] += Math.round(performance.now() - startMs)))
+  }
+
+  const { size: sizeBytes } = await fs.stat(bookPath)
+  const document = { uri: pathToFileURL(bookPath).href, name: basename(bookPath), sizeBytes }
+  const { id: bookId } = await measureStep("import", () => importBook(runtime, document, { targetLang }))
+  await changeBookLanguages(runtime, bookId, { sourceLang, targetLang })
+  await measureStep("translate", async () => {
+    await startTranslation(runtime, bookId)
+    await runtime.translationQueue.waitUntilIdle()
+  })
+
+  const book = await findBook(runtime.database, bookId)
+  if (!book) throw new Error(`book ${bookId} is missing after its import`)
+  const { status, errorCode, segmentCount, errorCount } = book
+  Object.assign(report, { status, errorCode, sourceLang: book.sourceLang, segmentCount, errorCount })
+  if (status !== "translated") return
+
+  await fs.mkdir(outputDirectory, { recursive: true })
+  for (const mode of modes) {
+    const { filePath } = await measureStep("export", () => exportBook(runtime, { bookId, mode }))
+    await fs.copyFile(new URL(runtime.fileStorage.getUri(filePath)), join(outputDirectory, `${mode}.epub`))
+  }
+}
+
+/** Runs the app's import, translation and export use cases on one book, in a temporary library. */
+export async function translateFile(options: TranslateOptions): Promise<TranslateReport> {
+  const report: TranslateReport = {
+    status: "rejected",
+    errorCode: null,
+    sourceLang: null,
+    segmentCount: 0,
+    errorCount: 0,
+    durationMs: { import: 0, translate: 0, export: 0 },
+  }
+  const directory = await fs.mkdtemp(join(tmpdir(), "twinleaf-"))
+  const connection = openNodeConnection(join(directory, "library.db"))
+  const runtime = createRuntime(createNodeServices(connection, directory, options.engine))
+  const stopRuntime = await startRuntime(runtime)
+  try {
+    await refreshEntitlement(runtime)
+    await runSteps(runtime, options, report)
+    return report
+  } catch (error) {
+    if (error instanceof ImportError) return { ...report, errorCode: error.code }
+    if (!(error instanceof ExportError)) throw error
+    console.error(error)
+    return { ...report, status: "failed", errorCode: error.code }
+  } finally {
+    stopRuntime()
+    connection.close()
+    await fs.rm(directory, { recursive: true, force: true })
+  }
+}
