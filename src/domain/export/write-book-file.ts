@@ -5,12 +5,13 @@ import { listPartElementIds, readLabelTranslations } from "@/db/export-repositor
 import { listSegments } from "@/db/segment-repository"
 import type { ReadingMode } from "@/epub/content/content-types"
 import { renderPart } from "@/epub/content/render"
+import type { Publication } from "@/epub/package/publication"
 import type { YieldIfDue } from "@/epub/time-slicing"
 import { writePublication } from "@/epub/writer/write-publication"
 import type { Edition, OutputDocument } from "@/epub/writer/writer-types"
 import type { SqlConnection } from "@/services/database"
 import type { DomainContext } from "../domain-context"
-import { loadPublication } from "../library/load-publication"
+import { withPublication } from "../library/stored-archive"
 import { getExportTitle } from "./export-title"
 
 interface BookFileOptions {
@@ -51,12 +52,15 @@ async function describeChapter(connection: SqlConnection, chapter: Chapter, edit
   }
 }
 
-/** Streams the book's export to `path`, and returns its size in bytes. */
-export async function writeBookFile(context: BookFileContext, path: string, options: BookFileOptions): Promise<number> {
+async function writeEdition(
+  context: BookFileContext,
+  path: string,
+  publication: Publication,
+  options: BookFileOptions,
+): Promise<number> {
   const { database, fileStorage } = context
   const { book, mode, createdAt, onProgress, yieldIfDue } = options
   const { sourceLang, targetLang } = book
-  const publication = await loadPublication(fileStorage, book.originalPath, yieldIfDue)
   // Unrelated books share placeholder identifiers, so the title is part of the name.
   const sourceNames = [publication.packageDocument.metadata.uniqueIdentifier, book.originalTitle]
   const edition: Edition = {
@@ -86,4 +90,11 @@ export async function writeBookFile(context: BookFileContext, path: string, opti
     await writer.close()
   }
   return sizeBytes
+}
+
+/** Streams the book's export to `path`, and returns its size in bytes. */
+export function writeBookFile(context: BookFileContext, path: string, options: BookFileOptions): Promise<number> {
+  return withPublication(context.fileStorage, options.book.originalPath, options.yieldIfDue, (publication) =>
+    writeEdition(context, path, publication, options),
+  )
 }

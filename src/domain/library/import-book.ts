@@ -11,6 +11,7 @@ import { findCoverEntry } from "@/epub/package/cover"
 import { openPublication } from "@/epub/package/publication"
 import { createTimeSlicer } from "@/epub/time-slicing"
 import type { PickedDocument } from "@/services/document-picker"
+import type { FileReader } from "@/services/file-storage"
 import type { DomainContext } from "../domain-context"
 import { getArchiveDirectory, getResourceDirectory } from "../storage-paths"
 import { deleteOrphanPaths, listBookDirectories } from "./delete-book"
@@ -18,8 +19,8 @@ import { detectSourceLanguage } from "./detect-language"
 import { computeFingerprint } from "./import-checks"
 import { importContent } from "./import-content"
 import { ImportError } from "./import-error"
-import { readArchiveFile } from "./load-publication"
 import { ResourceExtractor } from "./resource-extractor"
+import { withFileReader } from "./stored-archive"
 
 type ImportContext = Pick<
   DomainContext,
@@ -29,12 +30,12 @@ type ImportContext = Pick<
 /** Fills the row of an importing book from its stored archive, and makes it ready. */
 async function importArchive(
   context: ImportContext,
-  { id: bookId, title: fallbackTitle, originalPath }: Pick<Book, "id" | "title" | "originalPath">,
+  { id: bookId, title: fallbackTitle }: Pick<Book, "id" | "title">,
+  reader: FileReader,
 ): Promise<void> {
   const { database, fileStorage, events, translationEngine } = context
   const yieldIfDue = createTimeSlicer()
-  const bytes = await readArchiveFile(fileStorage, originalPath, yieldIfDue)
-  const publication = await openPublication(bytes, yieldIfDue)
+  const publication = await openPublication(reader, yieldIfDue)
   const { metadata } = publication.packageDocument
   const bookTitle = metadata.title ?? fallbackTitle
   const resourceExtractor = new ResourceExtractor(publication, fileStorage, getResourceDirectory(bookId), yieldIfDue)
@@ -44,7 +45,7 @@ async function importArchive(
     ...metadata,
     title: bookTitle,
     coverPath: coverEntry && (await resourceExtractor.extractResource(coverEntry.path)),
-    sizeBytes: bytes.length,
+    sizeBytes: reader.sizeBytes,
     fingerprint: await computeFingerprint(context, publication.archive),
   })
   events.emit({ type: "libraryChanged" })
@@ -86,7 +87,7 @@ export async function importBook(
     await insertImportingBook(database, { id, title, originalPath, sizeBytes: document.sizeBytes, targetLang })
     events.emit({ type: "libraryChanged" })
     await fileStorage.copyFromUri(document.uri, originalPath)
-    await importArchive(context, { id, title, originalPath })
+    await withFileReader(fileStorage, originalPath, (reader) => importArchive(context, { id, title }, reader))
     const book = await findBook(database, id)
     if (!book) throw new Error(`book ${id} was deleted during its import`)
     diagnostics.recordEvent({ name: "book_imported" })

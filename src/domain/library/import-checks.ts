@@ -4,7 +4,7 @@ import { createTimeSlicer } from "@/epub/time-slicing"
 import type { PickedDocument } from "@/services/document-picker"
 import type { DomainContext } from "../domain-context"
 import { TEMPORARY_DIRECTORY } from "../storage-paths"
-import { readArchiveFile } from "./load-publication"
+import { withFileReader } from "./stored-archive"
 
 const REQUIRED_STORAGE_FACTOR = 2
 
@@ -22,7 +22,7 @@ export function computeFingerprint(
   { computeSha256 }: Pick<DomainContext, "computeSha256">,
   archive: Archive,
 ): Promise<string> {
-  const lines = archive.entries.map(({ path, sizeBytes, crc32 }) => `${path} ${sizeBytes} ${crc32}`)
+  const lines = archive.entries.map(({ path, sizeBytes, record }) => `${path} ${sizeBytes} ${record.crc32}`)
   return computeSha256(new TextEncoder().encode(lines.join("\n")))
 }
 
@@ -33,7 +33,9 @@ async function computeDocumentFingerprint(context: DuplicateContext, document: P
   const temporaryPath = `${TEMPORARY_DIRECTORY}/${createUuid()}.epub`
   try {
     await fileStorage.copyFromUri(document.uri, temporaryPath)
-    const archive = await openArchive(await readArchiveFile(fileStorage, temporaryPath, createTimeSlicer()))
+    const archive = await withFileReader(fileStorage, temporaryPath, (reader) =>
+      openArchive(reader, createTimeSlicer()),
+    )
     return await computeFingerprint(context, archive)
   } finally {
     await fileStorage.deletePath(temporaryPath)

@@ -1,11 +1,11 @@
 import { zipFiles } from "@dev/testing/build-epub"
 import { replaceNameBytes, setDeclaredField } from "@dev/testing/damage-zip"
+import { openTestArchive } from "@dev/testing/open-epub"
 import { createTimeSlicer } from "../time-slicing"
-import { openArchive } from "./archive"
 import { readEntryText } from "./read-entry"
 
 async function readText(bytes: Uint8Array, path: string) {
-  const entry = (await openArchive(bytes)).findEntry(path)
+  const entry = (await openTestArchive(bytes)).findEntry(path)
   return entry && readEntryText(entry, createTimeSlicer())
 }
 
@@ -51,7 +51,7 @@ describe("entry names", () => {
       "__MACOSX/Book/META-INF/._container.xml": "",
     })
 
-    expect((await openArchive(bytes)).entries.map((entry) => entry.path)).toEqual(["META-INF/container.xml"])
+    expect((await openTestArchive(bytes)).entries.map((entry) => entry.path)).toEqual(["META-INF/container.xml"])
   })
 })
 
@@ -93,6 +93,6 @@ describe("archive layouts", () => {
   test("reports a password as protection", async () => {
     const bytes = setDeclaredField(await zipFiles({ chapter: "content" }), "chapter", "flags", 1)
 
-    await expect(openArchive(bytes)).rejects.toMatchObject({ code: "drm_protected" })
+    await expect(openTestArchive(bytes)).rejects.toMatchObject({ code: "drm_protected" })
   })
 })

@@ -1,22 +1,25 @@
-import JSZip from "jszip"
 import { EpubError } from "../epub-error"
+import type { YieldIfDue } from "../time-slicing"
 import { type DirectoryRecord, readCentralDirectory } from "./central-directory"
 import { decodeEntryName, listAlternativeNames } from "./entry-names"
 import { assertWithinLimit } from "./limits"
 import { getPathKey, normalizePath, resolveHref } from "./paths"
+import { type ByteSource, STORED_METHOD } from "./zip-format"
 
+const DIRECTORY_NAME_PATTERN = /[/\\]$/
 const FILE_MANAGER_METADATA_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/
 const ROOT_MARKER_PATTERN = /^(.*\/)?(?:META-INF\/container\.xml|mimetype)$/i
 
+/** Readable for as long as `source` is open. */
 export interface ArchiveEntry {
   /** Normalized, from the root of the publication. */
   path: string
   /** The declared uncompressed size. */
   sizeBytes: number
-  crc32: number
   /** Stored without compression. */
   isStored: boolean
-  zipObject: JSZip.JSZipObject
+  record: DirectoryRecord
+  source: ByteSource
 }
 
 export interface Archive {
@@ -26,39 +29,27 @@ export interface Archive {
   findEntry(path: string): ArchiveEntry | null
 }
 
-interface NamedEntry extends ArchiveEntry {
-  alternativePaths: string[]
-}
-
-export function sumEntrySizes(entries: { sizeBytes: number }[]): number {
-  return entries.reduce((sum, entry) => sum + entry.sizeBytes, 0)
-}
-
-async function loadEntries(bytes: Uint8Array): Promise<NamedEntry[]> {
-  const records = readCentralDirectory(bytes)
-  assertWithinLimit("uncompressed_size", sumEntrySizes(records))
-  if (records.some((record) => record.isEncrypted)) throw new EpubError("drm_protected", "the zip requires a password")
-
-  const recordsByPath = new Map<string, DirectoryRecord>()
-  for (const record of records) {
-    recordsByPath.set(normalizePath(decodeEntryName(record.nameBytes)), record)
-    if (record.unicodeNameBytes) recordsByPath.set(normalizePath(decodeEntryName(record.unicodeNameBytes)), record)
-  }
-  const zip = await JSZip.loadAsync(bytes, { decodeFileName: (nameBytes) => decodeEntryName(nameBytes as Uint8Array) })
-  return Object.values(zip.files).flatMap((zipObject) => {
-    const path = normalizePath(zipObject.name)
-    const record = recordsByPath.get(path)
-    if (!record || zipObject.dir || FILE_MANAGER_METADATA_PATTERN.test(path)) return []
-    const alternativePaths = listAlternativeNames(record.nameBytes).map(normalizePath)
-    return {
+/** Paths are from the root of the zip. */
+async function listEntries(source: ByteSource, yieldIfDue: YieldIfDue): Promise<ArchiveEntry[]> {
+  const entries: ArchiveEntry[] = []
+  let totalSize = 0
+  for (const record of await readCentralDirectory(source, yieldIfDue)) {
+    totalSize += record.uncompressedSize
+    assertWithinLimit("uncompressed_size", totalSize)
+    if (record.isEncrypted) throw new EpubError("drm_protected", "the zip requires a password")
+    const name = decodeEntryName(record.nameBytes)
+    const path = normalizePath(name)
+    if (DIRECTORY_NAME_PATTERN.test(name) || FILE_MANAGER_METADATA_PATTERN.test(path)) continue
+    entries.push({
       path,
-      alternativePaths,
-      sizeBytes: record.sizeBytes,
-      crc32: record.crc32,
-      isStored: record.isStored,
-      zipObject,
-    }
-  })
+      sizeBytes: record.uncompressedSize,
+      isStored: record.method === STORED_METHOD,
+      record,
+      source,
+    })
+    await yieldIfDue()
+  }
+  return entries
 }
 
 /** A book that was unpacked and zipped again often sits inside a top directory. */
@@ -70,32 +61,30 @@ function findRootDirectory(entries: ArchiveEntry[]): string {
   return directories.sort((first, second) => first.length - second.length)[0] ?? ""
 }
 
-function indexEntries(namedEntries: NamedEntry[]): Archive {
-  const rootDirectory = findRootDirectory(namedEntries)
+/** Checks the declared sizes against the limits, and inflates nothing. */
+export async function openArchive(source: ByteSource, yieldIfDue: YieldIfDue): Promise<Archive> {
+  assertWithinLimit("archive_size", source.sizeBytes)
+  const zipEntries = await listEntries(source, yieldIfDue)
+  const rootDirectory = findRootDirectory(zipEntries)
   const rootDepth = rootDirectory.split("/").length - 1
   const stripRoot = (path: string): string => path.split("/").slice(rootDepth).join("/")
+
   const entriesByPath = new Map<string, ArchiveEntry>()
   const entriesByKey = new Map<string, ArchiveEntry>()
-  for (const { alternativePaths, ...fields } of namedEntries) {
-    if (!fields.path.startsWith(rootDirectory)) continue
-    for (const path of alternativePaths.map(stripRoot)) entriesByKey.set(getPathKey(path), { ...fields, path })
-    const entry = { ...fields, path: stripRoot(fields.path) }
+  for (const zipEntry of zipEntries) {
+    if (!zipEntry.path.startsWith(rootDirectory)) continue
+    for (const name of listAlternativeNames(zipEntry.record.nameBytes)) {
+      const path = stripRoot(normalizePath(name))
+      entriesByKey.set(getPathKey(path), { ...zipEntry, path })
+    }
+    const entry = { ...zipEntry, path: stripRoot(zipEntry.path) }
     entriesByPath.set(entry.path, entry)
     entriesByKey.set(getPathKey(entry.path), entry)
+    await yieldIfDue()
   }
   return {
     entries: [...entriesByPath.values()],
     findEntry: (path) => entriesByPath.get(path) ?? entriesByKey.get(getPathKey(path)) ?? null,
-  }
-}
-
-/** Checks the declared sizes against the limits, and inflates nothing. */
-export async function openArchive(bytes: Uint8Array): Promise<Archive> {
-  try {
-    return indexEntries(await loadEntries(bytes))
-  } catch (error) {
-    if (error instanceof EpubError) throw error
-    throw new EpubError("invalid_archive", `the ${bytes.length} bytes are not a readable zip`, { cause: error })
   }
 }
 

@@ -1,58 +1,79 @@
 import { EpubError } from "../epub-error"
+import type { YieldIfDue } from "../time-slicing"
 import { assertWithinLimit } from "./limits"
+import {
+  type ByteSource,
+  createView,
+  DIRECTORY_HEADER,
+  END_RECORD,
+  ZIP64_END_RECORD,
+  ZIP64_LOCATOR_SIZE,
+} from "./zip-format"
 
-// Field offsets follow PKWARE's APPNOTE.TXT, sections 4.3.12 to 4.3.16.
-const END_RECORD = { signature: 0x06054b50, size: 22, entryCount: 10, directorySize: 12 }
-const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56, entryCount: 32, directorySize: 40 }
-const ZIP64_LOCATOR_SIZE = 20
-const FILE_HEADER = { signature: 0x02014b50, size: 46, flags: 8, method: 10, crc32: 16, sizeBytes: 24, nameLength: 28 }
 const ENCRYPTED_FLAG = 1
-const STORED_METHOD = 0
 const ZIP64_FIELD_ID = 0x0001
+const ZIP64_MARKER = 0xffffffff
 const UNICODE_PATH_FIELD_ID = 0x7075
 const UNICODE_PATH_PREFIX_SIZE = 5
 /** Covers the longest archive comment, and padding that a download appended. */
-const MAX_TRAILER_SIZE = 1024 * 1024
+const MAX_TRAILER_SIZE = 128 * 1024
 
 export interface DirectoryRecord {
+  /** From the Unicode path field, which some tools add beside a name in a legacy code page, or else the name. */
   nameBytes: Uint8Array
-  /** The UTF-8 name that some tools add beside one in a legacy code page. */
-  unicodeNameBytes: Uint8Array | null
-  /** The declared uncompressed size. */
-  sizeBytes: number
+  method: number
   crc32: number
-  isStored: boolean
+  compressedSize: number
+  uncompressedSize: number
+  /** Of the entry's local header. */
+  headerOffset: number
   isEncrypted: boolean
+}
+
+interface DirectoryLocation {
+  entryCount: number
+  size: number
+  declaredOffset: number
+  /** Where the end record starts. */
+  endOffset: number
 }
 
 function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32
 }
 
-function findEndRecord(view: DataView): number {
-  const minOffset = Math.max(0, view.byteLength - MAX_TRAILER_SIZE)
-  for (let offset = view.byteLength - END_RECORD.size; offset >= minOffset; offset--) {
-    if (view.getUint32(offset, true) === END_RECORD.signature) return offset
+function findEndRecord(trailer: DataView): number {
+  for (let offset = trailer.byteLength - END_RECORD.size; offset >= 0; offset--) {
+    if (trailer.getUint32(offset, true) === END_RECORD.signature) return offset
   }
   throw new EpubError("invalid_archive", "the end of central directory record is missing")
 }
 
-/** Counts back from the end record, which also holds when data precedes the archive. */
-function locateDirectory(view: DataView): { startOffset: number; endOffset: number } {
-  const endOffset = findEndRecord(view)
-  const zip64Offset = endOffset - ZIP64_LOCATOR_SIZE - ZIP64_END_RECORD.size
-  if (zip64Offset >= 0 && view.getUint32(zip64Offset, true) === ZIP64_END_RECORD.signature) {
-    assertWithinLimit("entry_count", getUint64(view, zip64Offset + ZIP64_END_RECORD.entryCount))
-    const directorySize = getUint64(view, zip64Offset + ZIP64_END_RECORD.directorySize)
-    return { startOffset: zip64Offset - directorySize, endOffset: zip64Offset }
+async function locateDirectory(source: ByteSource): Promise<DirectoryLocation> {
+  const trailerOffset = Math.max(0, source.sizeBytes - MAX_TRAILER_SIZE)
+  const trailer = createView(await source.readBytes(trailerOffset, source.sizeBytes - trailerOffset))
+  const offset = findEndRecord(trailer)
+  const zip64Offset = offset - ZIP64_LOCATOR_SIZE - ZIP64_END_RECORD.size
+  if (zip64Offset >= 0 && trailer.getUint32(zip64Offset, true) === ZIP64_END_RECORD.signature) {
+    return {
+      entryCount: getUint64(trailer, zip64Offset + ZIP64_END_RECORD.entryCount),
+      size: getUint64(trailer, zip64Offset + ZIP64_END_RECORD.directorySize),
+      declaredOffset: getUint64(trailer, zip64Offset + ZIP64_END_RECORD.directoryOffset),
+      endOffset: trailerOffset + zip64Offset,
+    }
   }
-  assertWithinLimit("entry_count", view.getUint16(endOffset + END_RECORD.entryCount, true))
-  return { startOffset: endOffset - view.getUint32(endOffset + END_RECORD.directorySize, true), endOffset }
+  return {
+    entryCount: trailer.getUint16(offset + END_RECORD.entryCount, true),
+    size: trailer.getUint32(offset + END_RECORD.directorySize, true),
+    declaredOffset: trailer.getUint32(offset + END_RECORD.directoryOffset, true),
+    endOffset: trailerOffset + offset,
+  }
 }
 
 function findExtraField(extraBytes: Uint8Array, fieldId: number): Uint8Array | null {
   const view = createView(extraBytes)
-  for (let offset = 0; offset + 4 <= extraBytes.length;) {
+  let offset = 0
+  while (offset + 4 <= extraBytes.length) {
     const endOffset = offset + 4 + view.getUint16(offset + 2, true)
     if (view.getUint16(offset, true) === fieldId) return extraBytes.subarray(offset + 4, endOffset)
     offset = endOffset
@@ -60,38 +81,55 @@ function findExtraField(extraBytes: Uint8Array, fieldId: number): Uint8Array | n
   return null
 }
 
-function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+/** Parses the header at the start of `bytes`. `prefixSize` is the size of any data that precedes the archive. */
+function parseHeader(bytes: Uint8Array, prefixSize: number): { record: DirectoryRecord; headerSize: number } {
+  const view = createView(bytes)
+  if (bytes.length < DIRECTORY_HEADER.size || view.getUint32(0, true) !== DIRECTORY_HEADER.signature) {
+    throw new EpubError("invalid_archive", "a central directory header has no signature")
+  }
+  const extraOffset = DIRECTORY_HEADER.size + view.getUint16(DIRECTORY_HEADER.nameLength, true)
+  const commentOffset = extraOffset + view.getUint16(DIRECTORY_HEADER.extraLength, true)
+  const extraBytes = bytes.subarray(extraOffset, commentOffset)
+
+  // The Zip64 field holds, in the order of these calls, each value whose own field has the marker.
+  let zip64Bytes = findExtraField(extraBytes, ZIP64_FIELD_ID) ?? new Uint8Array()
+  function takeValue(fieldOffset: number): number {
+    const value = view.getUint32(fieldOffset, true)
+    if (value !== ZIP64_MARKER || zip64Bytes.length < 8) return value
+    const zip64Value = getUint64(createView(zip64Bytes), 0)
+    zip64Bytes = zip64Bytes.subarray(8)
+    return zip64Value
+  }
+
+  const record = {
+    nameBytes:
+      findExtraField(extraBytes, UNICODE_PATH_FIELD_ID)?.subarray(UNICODE_PATH_PREFIX_SIZE) ??
+      bytes.subarray(DIRECTORY_HEADER.size, extraOffset),
+    method: view.getUint16(DIRECTORY_HEADER.method, true),
+    crc32: view.getUint32(DIRECTORY_HEADER.crc32, true),
+    uncompressedSize: takeValue(DIRECTORY_HEADER.uncompressedSize),
+    compressedSize: takeValue(DIRECTORY_HEADER.compressedSize),
+    headerOffset: takeValue(DIRECTORY_HEADER.headerOffset) + prefixSize,
+    isEncrypted: (view.getUint16(DIRECTORY_HEADER.flags, true) & ENCRYPTED_FLAG) !== 0,
+  }
+  return { record, headerSize: commentOffset + view.getUint16(DIRECTORY_HEADER.commentLength, true) }
 }
 
-/**
- * Lists what the archive declares about its entries. JSZip keeps sizes and checksums private, and the limits must
- * be checked before it loads anything. Throws RangeError when an offset points outside `bytes`.
- */
-export function readCentralDirectory(bytes: Uint8Array): DirectoryRecord[] {
-  const view = createView(bytes)
-  const { startOffset, endOffset } = locateDirectory(view)
+/** Lists what the archive declares about its entries, which JSZip keeps private, and reads none of their data. */
+export async function readCentralDirectory(source: ByteSource, yieldIfDue: YieldIfDue): Promise<DirectoryRecord[]> {
+  const { entryCount, size, declaredOffset, endOffset } = await locateDirectory(source)
+  assertWithinLimit("entry_count", entryCount)
+  const prefixSize = endOffset - size - declaredOffset
+  if (prefixSize < 0) throw new EpubError("invalid_archive", `${-prefixSize} bytes are missing before the directory`)
+
+  let bytes = await source.readBytes(endOffset - size, size)
   const records: DirectoryRecord[] = []
-  let offset = startOffset
-  while (offset < endOffset && view.getUint32(offset, true) === FILE_HEADER.signature) {
-    const lengthsOffset = offset + FILE_HEADER.nameLength
-    const nameOffset = offset + FILE_HEADER.size
-    const extraOffset = nameOffset + view.getUint16(lengthsOffset, true)
-    const commentOffset = extraOffset + view.getUint16(lengthsOffset + 2, true)
-    const extraBytes = bytes.subarray(extraOffset, commentOffset)
-    const sizeBytes = view.getUint32(offset + FILE_HEADER.sizeBytes, true)
-    const zip64Field = sizeBytes === 0xffffffff ? findExtraField(extraBytes, ZIP64_FIELD_ID) : null
-    records.push({
-      nameBytes: bytes.subarray(nameOffset, extraOffset),
-      unicodeNameBytes: findExtraField(extraBytes, UNICODE_PATH_FIELD_ID)?.subarray(UNICODE_PATH_PREFIX_SIZE) ?? null,
-      sizeBytes: zip64Field ? getUint64(createView(zip64Field), 0) : sizeBytes,
-      crc32: view.getUint32(offset + FILE_HEADER.crc32, true),
-      isStored: view.getUint16(offset + FILE_HEADER.method, true) === STORED_METHOD,
-      isEncrypted: (view.getUint16(offset + FILE_HEADER.flags, true) & ENCRYPTED_FLAG) !== 0,
-    })
+  while (bytes.length > 0) {
+    const { record, headerSize } = parseHeader(bytes, prefixSize)
+    records.push(record)
     assertWithinLimit("entry_count", records.length)
-    offset = commentOffset + view.getUint16(lengthsOffset + 4, true)
+    bytes = bytes.subarray(headerSize)
+    await yieldIfDue()
   }
-  if (records.length === 0) throw new EpubError("invalid_archive", `no file header at offset ${startOffset}`)
   return records
 }

@@ -1,14 +1,14 @@
 import { randomBytes } from "node:crypto"
 import { zipFiles } from "@dev/testing/build-epub"
 import { setDeclaredField } from "@dev/testing/damage-zip"
+import { openTestArchive } from "@dev/testing/open-epub"
 import { createTimeSlicer } from "../time-slicing"
-import { openArchive } from "./archive"
 import { readEntryHeader, readEntryText, readStylesheetText, streamEntryBlocks } from "./read-entry"
 
 const yieldIfDue = createTimeSlicer()
 
 async function openEntry(content: string | Uint8Array, damageArchive = (bytes: Uint8Array) => bytes) {
-  const archive = await openArchive(damageArchive(await zipFiles({ entry: content })))
+  const archive = await openTestArchive(damageArchive(await zipFiles({ entry: content })))
   return archive.entries[0]
 }
 

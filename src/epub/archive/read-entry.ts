@@ -6,14 +6,22 @@ import { EpubError } from "../epub-error"
 import type { YieldIfDue } from "../time-slicing"
 import type { ArchiveEntry } from "./archive"
 import { assertWithinLimit } from "./limits"
+import { loadZipObject } from "./zip-object"
 
 const DECODING_CHUNK_SIZE = 128 * 1024
+/** Enough compressed data for JSZip to emit its first 16 KB chunk. */
+const HEADER_DATA_SIZE = 32 * 1024
 const BLOCK_SIZE = 1024 * 1024
 const CHARSET_RULE_PATTERN = /^@charset ["']([\w-]+)["'];/
 
 /** JSZip documents `internalStream`, but its type declarations omit it. */
 interface StreamableZipObject extends JSZip.JSZipObject {
   internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>
+}
+
+async function openStream(entry: ArchiveEntry, maxDataSize?: number): Promise<JSZip.JSZipStreamHelper<Uint8Array>> {
+  const zipObject = (await loadZipObject(entry, maxDataSize)) as StreamableZipObject
+  return zipObject.internalStream("uint8array")
 }
 
 /**
@@ -25,7 +33,7 @@ async function streamEntry(
   consumeChunk: (chunk: Uint8Array, offset: number) => Promise<void> | void,
   yieldIfDue: YieldIfDue,
 ): Promise<void> {
-  const stream = (entry.zipObject as StreamableZipObject).internalStream("uint8array")
+  const stream = await openStream(entry)
   const chunks: Uint8Array[] = []
   let outcome: "ended" | Error | null = null
   let notifyConsumer = (): void => undefined
@@ -63,7 +71,7 @@ async function streamEntry(
   if (outcome !== "ended") throw new EpubError("invalid_archive", "an entry cannot be inflated", { cause: outcome })
 }
 
-/** Passes `entry` on in blocks of 1 MB, in constant memory. A block is overwritten once `consumeBlock` resolves. */
+/** Passes `entry` on in blocks of 1 MB, without holding all of it inflated. A block is overwritten once `consumeBlock` resolves. */
 export async function streamEntryBlocks(
   entry: ArchiveEntry,
   consumeBlock: (block: Uint8Array, offset: number) => Promise<void>,
@@ -98,7 +106,8 @@ export async function readEntryBytes(entry: ArchiveEntry, yieldIfDue: YieldIfDue
     },
     yieldIfDue,
   )
-  if (crc32 !== entry.crc32) throw new EpubError("invalid_archive", `crc32 ${crc32} differs from ${entry.crc32}`)
+  if (crc32 !== entry.record.crc32)
+    throw new EpubError("invalid_archive", `crc32 ${crc32} differs from ${entry.record.crc32}`)
   return bytes
 }
 
@@ -131,8 +140,9 @@ export function ignoreCorruptEntry(error: unknown): null {
 }
 
 /** The first bytes of `entry`, enough to recognize its format. Empty when it has none or is corrupt. */
-export function readEntryHeader(entry: ArchiveEntry): Promise<Uint8Array> {
-  const stream = (entry.zipObject as StreamableZipObject).internalStream("uint8array")
+export async function readEntryHeader(entry: ArchiveEntry): Promise<Uint8Array> {
+  const stream = await openStream(entry, HEADER_DATA_SIZE).catch(ignoreCorruptEntry)
+  if (!stream) return new Uint8Array()
   return new Promise((resolve) => {
     stream.on("data", (chunk) => {
       stream.pause()

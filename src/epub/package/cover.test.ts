@@ -1,7 +1,7 @@
 import { buildEpub, type EpubOptions, FRENCH_PARAGRAPH, PNG_BYTES } from "@dev/testing/build-epub"
+import { openTestPublication } from "@dev/testing/open-epub"
 import { createTimeSlicer } from "../time-slicing"
 import { findCoverEntry } from "./cover"
-import { openPublication } from "./publication"
 
 const IMAGE = { path: "images/a.png", mediaType: "image/png", content: PNG_BYTES }
 const TEXT = `<p>${FRENCH_PARAGRAPH.repeat(2)}</p>`
@@ -9,7 +9,7 @@ const SVG_WRAPPER = '<svg xmlns="http://www.w3.org/2000/svg"><image xlink:href="
 
 async function findCoverPath(options: EpubOptions) {
   const yieldIfDue = createTimeSlicer()
-  const publication = await openPublication(await buildEpub({ resources: [IMAGE], ...options }), yieldIfDue)
+  const publication = await openTestPublication(await buildEpub({ resources: [IMAGE], ...options }))
   return (await findCoverEntry(publication, yieldIfDue))?.path
 }
 

@@ -1,7 +1,7 @@
 import { buildEpub, buildXhtml, type EpubOptions } from "@dev/testing/build-epub"
+import { openTestPublication } from "@dev/testing/open-epub"
 import { createTimeSlicer } from "../time-slicing"
 import { readNavigation } from "./navigation"
-import { openPublication } from "./publication"
 
 const CHAPTER_PATH = "OEBPS/chapter-1.xhtml"
 const NESTED_CONTENTS = [
@@ -12,7 +12,7 @@ const NESTED_CONTENTS = [
 
 async function parseNavigation(options: EpubOptions) {
   const yieldIfDue = createTimeSlicer()
-  const { packageDocument } = await openPublication(await buildEpub(options), yieldIfDue)
+  const { packageDocument } = await openTestPublication(await buildEpub(options))
   return readNavigation(packageDocument, yieldIfDue)
 }
 

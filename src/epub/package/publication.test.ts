@@ -1,9 +1,8 @@
 import { buildEncryptionXml, buildEpub, type EpubOptions } from "@dev/testing/build-epub"
-import { createTimeSlicer } from "../time-slicing"
-import { openPublication } from "./publication"
+import { openTestPublication } from "@dev/testing/open-epub"
 
 async function openPackage(options: EpubOptions) {
-  return (await openPublication(await buildEpub(options), createTimeSlicer())).packageDocument
+  return (await openTestPublication(await buildEpub(options))).packageDocument
 }
 
 async function listSpinePaths(options: EpubOptions) {

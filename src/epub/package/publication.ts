@@ -1,6 +1,7 @@
 import { type Archive, openArchive } from "../archive/archive"
 import { assertWithinLimit } from "../archive/limits"
 import { readEntryText } from "../archive/read-entry"
+import type { ByteSource } from "../archive/zip-format"
 import { EpubError } from "../epub-error"
 import type { YieldIfDue } from "../time-slicing"
 import { findPackageEntry, readMetaInfDocument } from "./container"
@@ -27,8 +28,8 @@ function hasFixedLayout({ metadata, spine }: PackageDocument, displayOptions: Xm
 }
 
 /** Opens a reflowable, unprotected EPUB within the limits, and rejects anything else with EpubError. */
-export async function openPublication(bytes: Uint8Array, yieldIfDue: YieldIfDue): Promise<Publication> {
-  const archive = await openArchive(bytes)
+export async function openPublication(source: ByteSource, yieldIfDue: YieldIfDue): Promise<Publication> {
+  const archive = await openArchive(source, yieldIfDue)
   const packageEntry = await findPackageEntry(archive, yieldIfDue)
   if (!packageEntry) throw new EpubError("missing_package", "the archive has no package document")
   const packageDocument = parsePackageDocument(

@@ -1,5 +1,7 @@
 import JSZip from "jszip"
 import type { ArchiveEntry } from "../archive/archive"
+import { ignoreCorruptEntry } from "../archive/read-entry"
+import { loadZipObject } from "../archive/zip-object"
 import type { YieldIfDue } from "../time-slicing"
 
 /** Level 6 takes up to twice as long without a JIT, for a 3% smaller archive. */
@@ -80,8 +82,10 @@ export class ArchiveWriter {
   }
 
   /** JSZip copies an entry's bytes as they are when its compression method stays the same. */
-  copyEntry(path: string, { zipObject, isStored }: ArchiveEntry): void {
-    zipObject.options.compression = isStored ? "STORE" : "DEFLATE"
+  async copyEntry(path: string, entry: ArchiveEntry): Promise<void> {
+    const zipObject = await loadZipObject(entry).catch(ignoreCorruptEntry)
+    if (!zipObject) return this.addEntry(path, "")
+    zipObject.options.compression = entry.isStored ? "STORE" : "DEFLATE"
     this.zip.files[path] = zipObject
   }
 

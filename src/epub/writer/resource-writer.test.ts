@@ -7,9 +7,8 @@ import {
   zipFiles,
 } from "@dev/testing/build-epub"
 import { exportTestEpub, PACKAGE_PATH } from "@dev/testing/exported-epub"
+import { openTestPublication } from "@dev/testing/open-epub"
 import { createIdpfObfuscation, IDPF_ALGORITHM, toggleObfuscation } from "../package/encryption"
-import { openPublication } from "../package/publication"
-import { createTimeSlicer } from "../time-slicing"
 
 const BODY = `<p>${FRENCH_PARAGRAPH}</p>`
 const STYLED_CHAPTER = { body: BODY, head: '<link rel="stylesheet" href="css/main.css"/>' }
@@ -38,7 +37,7 @@ test("keeps the source's paths, without the directory that it was zipped in", as
 test.each(["STORE", "DEFLATE"])("copies an image with compression %s unchanged", async (compression) => {
   const epub = await exportTestEpub(await zipFiles(buildEpubFiles({ resources: [IMAGE] }), { compression }))
 
-  const { archive } = await openPublication(epub.bytes, createTimeSlicer())
+  const { archive } = await openTestPublication(epub.bytes)
   expect(archive.findEntry("OEBPS/map.png").isStored).toBe(compression === "STORE")
   expect(epub.readBytes("OEBPS/map.png")).toEqual(PNG_BYTES)
 })
@@ -105,6 +104,6 @@ test("obfuscates a font with the export's identifier", async () => {
     files: { "META-INF/encryption.xml": buildEncryptionXml("OEBPS/serif.otf", IDPF_ALGORITHM) },
   })
 
-  const { obfuscatedFonts } = await openPublication(epub.bytes, createTimeSlicer())
+  const { obfuscatedFonts } = await openTestPublication(epub.bytes)
   expect(toggleObfuscation(epub.readBytes("OEBPS/serif.otf"), obfuscatedFonts.get("OEBPS/serif.otf"))).toEqual(font)
 })

@@ -38,7 +38,7 @@ async function writeResource(context: WriterContext, entry: ArchiveEntry, mediaT
     const css = (await readStylesheetText(entry, yieldIfDue).catch(ignoreCorruptEntry)) ?? ""
     await output.addEntry(outputPath, rewriteStylesheet(css, { mirroredStartSide, repairUrl }))
   } else {
-    output.copyEntry(outputPath, entry)
+    await output.copyEntry(outputPath, entry)
   }
   const isBitmap = mediaType.startsWith("image/") && mediaType !== "image/svg+xml"
   return (isBitmap ? detectImageType(await readEntryHeader(entry)) : undefined) ?? mediaType
@@ -70,6 +70,6 @@ export async function writeResources(context: WriterContext, writtenPaths: Set<s
   const fontPaths = [...obfuscatedFonts.keys()].filter((path) => entries.has(path))
   if (fontPaths.length > 0) await output.addEntry("META-INF/encryption.xml", serializeEncryption(fontPaths))
   const displayOptions = archive.findEntry(APPLE_DISPLAY_OPTIONS_PATH)
-  if (displayOptions) output.copyEntry(APPLE_DISPLAY_OPTIONS_PATH, displayOptions)
+  if (displayOptions) await output.copyEntry(APPLE_DISPLAY_OPTIONS_PATH, displayOptions)
   return items
 }

@@ -51,7 +51,7 @@ async function writeDocument(context: WriterContext, document: OutputDocument): 
   const path = getDocumentPath(document.path)
   const svgEntry = getResourceKind(path) === "svg" && publication.archive.findEntry(path)
   if (svgEntry) {
-    output.copyEntry(getOutputPath(path), svgEntry)
+    await output.copyEntry(getOutputPath(path), svgEntry)
     return { path, mediaType: "image/svg+xml", properties: [] }
   }
   const repairer = new MarkupRepairer(path, references, mirroredStartSide)
