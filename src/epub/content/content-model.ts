@@ -4,6 +4,7 @@ import {
   containsElement,
   createBlock,
   hasName,
+  isAnnotation,
   isBlock,
   isWhitespace,
   prependStyle,
@@ -12,7 +13,7 @@ import { BLOCK_NAMES, createNameSet, EMPHASIS_NAMES, HEADING_NAMES, INLINE_NAMES
 import { MEDIA_NAMES, renameElement } from "./html-element"
 
 const TRANSPARENT_NAMES = createNameSet("a audio del ins video")
-const CODE_NAMES = createNameSet("code kbd samp var")
+const INLINE_ONLY_NAMES = createNameSet("code kbd pre rb rp rt rtc ruby samp summary var")
 const STRUCTURAL_NAMES = createNameSet("audio colgroup dl hgroup ol table tbody tfoot thead tr ul video")
 const TABLE_CHILD_ORDER = ["caption", "colgroup", "thead", "tbody", "tfoot"]
 
@@ -98,6 +99,18 @@ function repairFigure(figure: ContentElement): void {
   for (const child of content) if (hasName(child, "figcaption") && child !== validCaption) renameElement(child, "div")
 }
 
+function repairDetails(details: ContentElement): void {
+  const first = details.children.find((child) => !isWhitespace(child))
+  for (const child of details.children) if (hasName(child, "summary") && child !== first) renameElement(child, "div")
+  if (!hasName(first, "summary")) renameElement(details, "div")
+}
+
+function repairBareRuby(ruby: ContentElement): void {
+  for (const element of [ruby, ...ruby.children]) {
+    if (hasName(element, "ruby") || hasName(element, "rb")) renameElement(element, "span")
+  }
+}
+
 /** For a parent that allows only inline content: blocks become spans that still display as blocks. */
 function demoteBlocks(parent: ContentElement): void {
   for (const child of parent.children) {
@@ -128,7 +141,7 @@ function repairBlockChildren(element: ContentElement): void {
   const { name } = element
   element.isBlock = true
   if (TRANSPARENT_NAMES.has(name) || !element.children.some(isFlowBlock)) return
-  if (HEADING_NAMES.has(name) || name === "pre" || name === "summary" || name.startsWith("r") || CODE_NAMES.has(name)) {
+  if (HEADING_NAMES.has(name) || INLINE_ONLY_NAMES.has(name)) {
     demoteBlocks(element)
   } else if (name === "p" || INLINE_NAMES.has(name)) {
     if (EMPHASIS_NAMES.has(name)) pushDownEmphasis(element, name)
@@ -186,6 +199,11 @@ export function repairContentModel(element: ContentElement): void {
       return repairHeadingGroup(element)
     case "figure":
       return repairFigure(element)
+    case "details":
+      return repairDetails(element)
+    case "ruby":
+      if (!element.children.some((child) => typeof child !== "string" && isAnnotation(child))) repairBareRuby(element)
+      break
     case "pre":
       removeLeadingNewlines(element)
   }

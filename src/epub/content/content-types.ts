@@ -47,8 +47,9 @@ export interface SegmentMarkup {
   suffix?: MarkupToken[]
   /** The tags of a drop cap, for the first letter of the translation. */
   dropCap?: { startTag: string; endTag: string }
-  /** The language that the run's container declares, if it is not the document's. */
+  /** What an element inside the body declares for the run: a language other than the document's, and a direction. */
   lang?: string
+  dir?: string
 }
 
 /** A segment's text with `{n}` placeholders, and what they refer to. */

@@ -8,8 +8,8 @@ import { serializeEndTag, serializeStartTag } from "./serialize"
 
 // Lengths are UTF-16 code units of markup.
 const MAX_UNSPLIT_LENGTH = 100_000
-const MIN_PART_LENGTH = 25_000
-const TARGET_PART_LENGTH = 50_000
+const MIN_PART_LENGTH = 16_000
+const TARGET_PART_LENGTH = 48_000
 const MAX_PART_LENGTH = 75_000
 
 /** A part ends its last page, so a cut looks natural only where the book could start a new page. */
@@ -44,7 +44,7 @@ function findCutIndex({ boundaries, html }: SegmentedBody, firstIndex: number, s
   let bestCost = Number.POSITIVE_INFINITY
   for (let index = firstIndex; index < boundaries.length; index++) {
     const boundary = boundaries[index]
-    if (!boundary || html.length - boundary.offset < MIN_PART_LENGTH / 2) break
+    if (!boundary || html.length - boundary.offset < MIN_PART_LENGTH) break
     const length = boundary.offset - startOffset
     if (length < MIN_PART_LENGTH) continue
     if (length > MAX_PART_LENGTH && bestIndex >= 0) break

@@ -22,7 +22,7 @@ export const EMPHASIS_NAMES = createNameSet("b cite dfn em i mark s strong u")
 
 /** Removed with their content: they run code, load another document, or accept input. */
 export const REMOVED_NAMES = createNameSet(
-  `area base basefont bgsound datalist frame iframe input isindex keygen noembed param script template trigger`,
+  `area base basefont bgsound datalist frame iframe input isindex keygen noembed noframes param script template trigger`,
 )
 
 /** The EPUB 3 equivalent of each obsolete or interactive element. Any other unknown element becomes a `span`. */

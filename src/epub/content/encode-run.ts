@@ -1,8 +1,9 @@
 import { normalizeSpacing } from "./characters"
 import type { ContentNode } from "./content-tree"
 import type { EncodedRun, MarkupToken, SegmentMarkup } from "./content-types"
-import { flattenRun, mayContainLiteral, type RunItem } from "./flatten-run"
+import { flattenRun, type RunItem } from "./flatten-run"
 import { hasBreak, isLiteral, isTag } from "./placeholders"
+import { mayContainLiteral } from "./text-literals"
 import { extractDropCap, moveTagsOutOfWords } from "./word-boundaries"
 
 /** Text, or adjacent tokens that share one placeholder. */

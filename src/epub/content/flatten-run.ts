@@ -10,8 +10,8 @@ import {
 } from "./content-tree"
 import type { MarkupToken, TagToken } from "./content-types"
 import { classifyAtomicElement, isEmptyAnchor, isTransparent } from "./inline-elements"
-import { PLACEHOLDER_LIKE } from "./placeholders"
 import { escapeText, serializeEndTag, serializeNode, serializeStartTag } from "./serialize"
+import { splitAtLiterals } from "./text-literals"
 
 /** Text or markup. No two strings are adjacent, and none is empty. */
 export type RunItem = string | MarkupToken
@@ -24,17 +24,9 @@ export interface FlatRun {
   anchorsHtml: string
 }
 
-const URL_SOURCE = "(?:https?://|www\\.)[!#-;=?-~]*[\\w/=#%&~+-]"
-const EMAIL_SOURCE = "(?<![\\w.+-])[\\w.+-]{1,64}@[\\w-]+(?:\\.[\\w-]+)+"
-const LITERAL_PATTERN = new RegExp(`(${URL_SOURCE}|${EMAIL_SOURCE}|${PLACEHOLDER_LIKE}|\\{\\s*\\d+)`)
-const LITERAL_HINTS = ["{", "｛", "://", "www.", "@"]
 const INDENTATION_PATTERN = /^[ \t\n]*([\u00A0\u2002\u2003]{2,}|\u2003)/
 // They describe the source text, and would mislabel its translation.
 const SOURCE_LANGUAGE_ATTRIBUTES = ["lang", "xml:lang", "dir"]
-
-export function mayContainLiteral(text: string): boolean {
-  return LITERAL_HINTS.some((hint) => text.includes(hint))
-}
 
 export function appendItem(items: RunItem[], item: RunItem): void {
   const last = items.at(-1)
@@ -42,7 +34,7 @@ export function appendItem(items: RunItem[], item: RunItem): void {
   else if (item !== "") items.push(item)
 }
 
-export function serializeAnchors(ids: string[]): string {
+function serializeAnchors(ids: string[]): string {
   return ids.map((id) => serializeNode(createAnchor(id))).join("")
 }
 
@@ -94,8 +86,7 @@ function appendText(items: RunItem[], sourceText: string, isLineStart: boolean):
   const indentation = isLineStart ? INDENTATION_PATTERN.exec(sourceText) : null
   if (indentation) items.push({ type: "spacer", html: indentation[1] ?? "" })
   const text = normalizeSpacing(sourceText.slice(indentation?.[0].length ?? 0))
-  const pieces = mayContainLiteral(text) ? text.split(LITERAL_PATTERN) : [text]
-  pieces.forEach((piece, index) => {
+  splitAtLiterals(text).forEach((piece, index) => {
     appendItem(items, index % 2 === 0 ? piece : { type: "literal", html: escapeText(piece), text: piece })
   })
 }

@@ -1,6 +1,6 @@
-import { hasUnspacedScript, isWordCharacter, normalizeSpacing } from "./characters"
+import { isWordCharacter, normalizeSpacing } from "./characters"
 import type { EncodedRun, GlossaryTerm } from "./content-types"
-import { parsePieces, type TextPiece } from "./placeholders"
+import { formatPieces, parsePieces, type TextPiece } from "./placeholders"
 
 interface CompiledTerm {
   pattern: RegExp
@@ -8,7 +8,8 @@ interface CompiledTerm {
 }
 
 export interface TermSubstitution {
-  pieces: TextPiece[]
+  /** In the stored form. */
+  text: string
   /** The text that replaces each new placeholder, by its number. */
   replacements: Map<number, string>
 }
@@ -38,10 +39,7 @@ function compileGlossary(glossary: readonly GlossaryTerm[]): CompiledTerm[] {
 }
 
 function isWordEdge(text: string, offset: number): boolean {
-  const characters = text.slice(Math.max(offset - 1, 0), offset + 1)
-  return (
-    hasUnspacedScript(characters) || !isWordCharacter(text.charAt(offset - 1)) || !isWordCharacter(text.charAt(offset))
-  )
+  return !isWordCharacter(text.charAt(offset - 1)) || !isWordCharacter(text.charAt(offset))
 }
 
 /** The start and end offsets of the whole-word matches. */
@@ -79,7 +77,7 @@ export function substituteTerms(
       return [...result, piece.slice(offset)]
     })
   }
-  return { pieces, replacements }
+  return { text: replacements.size === 0 ? originalText : formatPieces(pieces), replacements }
 }
 
 let lastSearch: { sourceText: string; glossary: GlossaryTerm[] } | null = null

@@ -1,11 +1,13 @@
 import { countLetters, hasLetter } from "./characters"
-import { type ContentElement, containsElement } from "./content-tree"
+import { type ContentElement, containsElement, isWhitespace } from "./content-tree"
 import type { AtomicToken } from "./content-types"
 import { createNameSet, isUntranslatable } from "./element-names"
+import { isUrl } from "./text-literals"
 
 const MAX_MARKER_TEXT_LENGTH = 16
 const NOTE_REFERENCE_PATTERN = /noteref|backlink/
 const PAGE_NUMBER_PATTERN = /pagebreak|page-?num|page-?no\b/i
+const NUMBERING_PATTERN = /num|verse|line/i
 // The raised endings of ordinals and abbreviations (1er, Mme, 2nd, 1o) are part of their word.
 const RAISED_ENDING_PATTERN = /^(?:[deorst]|\p{L}{2,})$/u
 const TRANSPARENT_NAMES = createNameSet("a abbr bdi bdo rb ruby span time")
@@ -31,9 +33,21 @@ export function isEmptyAnchor(element: ContentElement): boolean {
   return children.length === 0 && (name === "a" || name === "span") && attributes.id !== undefined && !isLink(element)
 }
 
+function wrapsLiteral({ children }: ContentElement): boolean {
+  const content = children.filter((child) => !isWhitespace(child))
+  const [child] = content
+  return (
+    content.length === 1 &&
+    typeof child === "object" &&
+    !isImage(child) &&
+    (isUntranslatable(child) || wrapsLiteral(child))
+  )
+}
+
 function isMarker(element: ContentElement, text: string, semantics: string): boolean {
   if (NOTE_REFERENCE_PATTERN.test(semantics)) return countLetters(text) <= 3
-  if (!hasLetter(text)) return isRaised(element) || isLink(element)
+  if (!hasLetter(text))
+    return isRaised(element) || isLink(element) || (text !== "" && NUMBERING_PATTERN.test(semantics))
   if (countLetters(text) > 2) return false
   if (containsElement(element, isLink)) return containsElement(element, isRaised) || /^[[(].*[\])]$/.test(text)
   return isRaised(element) && (element.name === "sub" || !RAISED_ENDING_PATTERN.test(text))
@@ -44,8 +58,8 @@ export function classifyAtomicElement(element: ContentElement, elementText: stri
   const { name, attributes } = element
   if (name === "br") return "break"
   if (isImage(element)) return "image"
-  if (isUntranslatable(element)) return "literal"
   const text = elementText.trim()
+  if (isUntranslatable(element) || wrapsLiteral(element) || isUrl(text)) return "literal"
   if (text.length > MAX_MARKER_TEXT_LENGTH) return null
   if (text === "" && containsElement(element, isImage)) return "image"
   const semantics = `${attributes["epub:type"] ?? ""} ${attributes.role ?? ""} ${attributes.class ?? ""}`

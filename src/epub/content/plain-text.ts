@@ -20,20 +20,21 @@ export function getPlainText(text: string, markup: SegmentMarkup): string {
     .trim()
 }
 
-/** Replaces each literal's text, and the newline of each break, with the placeholder that directly precedes it. */
-function absorbTokenText(pieces: TextPiece[], markup: SegmentMarkup): TextPiece[] {
-  const result: TextPiece[] = []
-  let expectedText = ""
-  for (const piece of pieces) {
-    if (typeof piece === "number") {
-      result.push(piece)
-      expectedText = getTokenText(getTokens(markup, piece))
-    } else if (piece !== "") {
-      const isAbsorbed = expectedText !== "" && piece.trimStart().startsWith(expectedText.trim())
-      result.push(isAbsorbed ? piece.trimStart().slice(expectedText.trim().length) : piece)
-      expectedText = ""
+/** Removes each literal's text after its placeholder. A bare URL that the user changed is ordinary text from then on. */
+function absorbLiteralText(pieces: TextPiece[], markup: SegmentMarkup): TextPiece[] {
+  const result = [...pieces]
+  pieces.forEach((piece, index) => {
+    const [token] = typeof piece === "number" ? getTokens(markup, piece) : []
+    if (token?.type !== "literal" || !token.text) return
+    const textIndex = result.findIndex((next, nextIndex) => nextIndex > index && String(next).trim() !== "")
+    const following = result[textIndex]
+    if (typeof following === "string" && following.trimStart().startsWith(token.text)) {
+      result.fill("", index + 1, textIndex)
+      result[textIndex] = following.trimStart().slice(token.text.length)
+    } else if (!token.html.startsWith("<")) {
+      result[index] = ""
     }
-  }
+  })
   return result
 }
 
@@ -46,6 +47,9 @@ export function applyPlainTextEdit(segment: EncodedRun & SegmentTranslation, pla
       typeof piece === "number" ? [piece, getTokenText(getTokens(markup, piece))] : [piece],
     ),
   )
-  const target = collapseWhitespace(removeNonXmlCharacters(plainText)).trim()
-  return formatPieces(absorbTokenText(reattachPlaceholders(source, target, markup), markup))
+  // Newlines stay until the end, because they show where the line breaks belong.
+  const lines = removeNonXmlCharacters(plainText).trim().split("\n")
+  const target = lines.map((line) => collapseWhitespace(line).trim()).join("\n")
+  const pieces = reattachPlaceholders(source, target, markup, { estimatesFormatting: true })
+  return collapseWhitespace(formatPieces(absorbLiteralText(pieces, markup)))
 }

@@ -14,6 +14,11 @@ export interface SeparatedText {
   insertions: Insertion[]
 }
 
+interface ReattachOptions {
+  /** Whether to keep a formatting tag whose position is only an estimate. It may then enclose the wrong words. */
+  estimatesFormatting: boolean
+}
+
 /** Separates the text from its placeholders. */
 export function separatePlaceholders(pieces: TextPiece[]): SeparatedText {
   const insertions: Insertion[] = []
@@ -44,8 +49,13 @@ function findLastWordStart(text: string): number {
   return text.length - (/[\p{L}\p{M}\p{N}]{1,20}[^\p{L}\p{N}]*$|\S$/u.exec(tail)?.[0].length ?? 0)
 }
 
-/** Keeps the order of `insertions`, so their tags still nest. Formatting is omitted where its position is a guess. */
-function mapInsertions(source: SeparatedText, target: string, markup: SegmentMarkup): Insertion[] {
+/** Keeps the order of the insertions, so their tags still nest. */
+function mapInsertions(
+  source: SeparatedText,
+  target: string,
+  markup: SegmentMarkup,
+  options: ReattachOptions,
+): Insertion[] {
   const mapOffset = createOffsetMapper(source.text, target)
   const lastWordStart = findLastWordStart(target)
   const mapped: Insertion[] = []
@@ -54,7 +64,7 @@ function mapInsertions(source: SeparatedText, target: string, markup: SegmentMar
   for (const { offset: sourceOffset, piece } of source.insertions) {
     const tokens = typeof piece === "number" ? getTokens(markup, piece) : []
     const { offset: estimate, isExact } = mapOffset(sourceOffset, getAffinity(tokens))
-    if (typeof piece === "number" && !isExact && !isRequired(tokens)) continue
+    if (typeof piece === "number" && !isExact && !options.estimatesFormatting && !isRequired(tokens)) continue
 
     // A link without text cannot be followed, so it gets at least one word.
     const tags = tokens.filter(isTag)
@@ -71,11 +81,16 @@ function mapInsertions(source: SeparatedText, target: string, markup: SegmentMar
 }
 
 /** Inserts the placeholders of `source` into `target`, its translation or edit, at the corresponding positions. */
-export function reattachPlaceholders(source: SeparatedText, target: string, markup: SegmentMarkup): TextPiece[] {
+export function reattachPlaceholders(
+  source: SeparatedText,
+  target: string,
+  markup: SegmentMarkup,
+  options: ReattachOptions,
+): TextPiece[] {
   if (source.insertions.length === 0) return [target]
   const pieces: TextPiece[] = []
   let textOffset = 0
-  for (const { offset, piece } of mapInsertions(source, target, markup)) {
+  for (const { offset, piece } of mapInsertions(source, target, markup, options)) {
     const isWord = typeof piece === "string" || isLiteral(getTokens(markup, piece))
     pieces.push(target.slice(textOffset, offset))
     if (isWord && (isWordCharacter(target.charAt(offset - 1)) || /[,.:;!?]/.test(target.charAt(offset - 1))))

@@ -1,5 +1,5 @@
 import { getTextDirection } from "../language"
-import type { ExtractedSegment, PartContent, ReadingMode, SegmentTranslation } from "./content-types"
+import type { ExtractedSegment, PartContent, ReadingMode, SegmentMarkup, SegmentTranslation } from "./content-types"
 import { restoreMarkup } from "./restore-markup"
 import { escapeAttribute } from "./serialize"
 
@@ -20,9 +20,9 @@ export type RenderableSegment = Pick<
 const EXPORT_TRANSLATION_STYLE = ' style="display:block;margin:0.25em 0 0.6em;opacity:0.6"'
 const EXPORT_BLOCK_STYLE = ' style="display:block"'
 
-function serializeLanguage(tag: string): string {
+function serializeLanguage(tag: string, direction: string = getTextDirection(tag)): string {
   const value = escapeAttribute(tag)
-  return ` lang="${value}" xml:lang="${value}" dir="${getTextDirection(tag)}"`
+  return ` lang="${value}" xml:lang="${value}" dir="${direction}"`
 }
 
 function createRenderer({
@@ -35,12 +35,12 @@ function createRenderer({
   const translationStyle = isExport ? EXPORT_TRANSLATION_STYLE : ""
   const translationTag = `<span class="twinleaf-translation"${serializeLanguage(targetLang)}${translationStyle}>`
 
-  function createOriginalTag(lang: string): string {
+  function createOriginalTag({ lang = sourceLang, dir = getTextDirection(lang) }: SegmentMarkup): string {
     // Only a block aligns its lines by its own direction.
-    const needsBlock = isExport && getTextDirection(lang) !== getTextDirection(targetLang)
-    return `<span class="twinleaf-original"${serializeLanguage(lang)}${needsBlock ? EXPORT_BLOCK_STYLE : ""}>`
+    const needsBlock = isExport && dir !== getTextDirection(targetLang)
+    return `<span class="twinleaf-original"${serializeLanguage(lang, dir)}${needsBlock ? EXPORT_BLOCK_STYLE : ""}>`
   }
-  const sourceLangTag = createOriginalTag(sourceLang)
+  const sourceLangTag = createOriginalTag({})
 
   function renderContent({ editedText, translatedText, originalHtml, markup }: RenderableSegment): string {
     const text = editedText ?? translatedText
@@ -48,7 +48,7 @@ function createRenderer({
       const html = restoreMarkup(text, markup, { followsOriginal: false })
       return isExport ? html : `${translationTag}${html}</span>`
     }
-    const original = `${markup.lang ? createOriginalTag(markup.lang) : sourceLangTag}${originalHtml}</span>`
+    const original = `${markup.lang || markup.dir ? createOriginalTag(markup) : sourceLangTag}${originalHtml}</span>`
     if (text === null) return original
     // The space separates the two where a reading system shows only the text, as in its table of contents.
     return `${original}${isExport ? " " : ""}${translationTag}${restoreMarkup(text, markup, { followsOriginal: true })}</span>`

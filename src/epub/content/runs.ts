@@ -3,7 +3,7 @@ import { createNameSet, isUntranslatable } from "./element-names"
 import { classifyAtomicElement, isEmptyAnchor } from "./inline-elements"
 import { MAX_CHUNK_LENGTH } from "./sentence-chunks"
 
-const SENTENCE_END_PATTERN = /[.!?…。！？؟।॥][\s"'”’»」』)）\]]*$/
+const SENTENCE_END_PATTERN = /[.!?…。．！？؟।॥][\s"'”’»」』)）\]]*$/
 const SENTENCE_END_SEARCH_LENGTH = 12
 // A quotation is absent because its generated quotation marks would enclose both languages.
 const WRAPPER_NAMES = createNameSet("a b cite del dfn em i ins mark s small span strong u")

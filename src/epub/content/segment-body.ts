@@ -15,6 +15,8 @@ export interface Container {
   element: ContentElement
   parent: Container | null
   lang: string | undefined
+  /** Undefined while the direction is the document's. */
+  dir: string | undefined
   isTranslatable: boolean
   nextChildIndex: number
   /** The index of the last child that was content rather than padding, or -1. */
@@ -91,18 +93,21 @@ class BodyWriter {
     const { attributes } = element
     const isTranslatable = parent.isTranslatable && !isUntranslatable(element)
     const lang = attributes.lang ?? parent.lang
+    const dir = attributes.dir ?? parent.dir
     if (isTranslatable && (attributes.lang !== undefined || attributes.dir !== undefined)) {
       // The container will hold the translation, so the source language moves to its segments.
       delete attributes.lang
       delete attributes["xml:lang"]
       delete attributes.dir
     }
+    // Untranslated text keeps its own direction in a book of the other direction.
+    if (parent.isTranslatable && !isTranslatable) attributes.dir ??= "auto"
     if (!this.body.firstHeading && HEADING_NAMES.has(element.name) && !isWhitespace(getText(element))) {
       this.body.firstHeading = element
     }
     this.recordAnchor(attributes.id)
     this.body.html += serializeStartTag(element.name, attributes)
-    return { element, parent, lang, isTranslatable, nextChildIndex: 0, lastContentIndex: -1, inlineSequence: null }
+    return { element, parent, lang, dir, isTranslatable, nextChildIndex: 0, lastContentIndex: -1, inlineSequence: null }
   }
 
   private closeContainer({ element, parent }: Container): Container | null {
@@ -120,7 +125,7 @@ class BodyWriter {
     return html
   }
 
-  private writeRun(nodes: ContentNode[], { isTranslatable, lang }: Container): void {
+  private writeRun(nodes: ContentNode[], { isTranslatable, lang, dir }: Container): void {
     const { segments } = this.body
     const startOffset = this.body.html.length
     const originalHtml = this.writeNodes(nodes)
@@ -130,6 +135,7 @@ class BodyWriter {
     const { originalText, markup } = encodeRun(nodes)
     if (!hasLetter(originalText)) return
     if (lang !== undefined && this.isForeignLanguage(lang)) markup.lang = lang
+    if (dir !== undefined) markup.dir = dir
     const { textOffset } = this
     segments.push({ order: segments.length, startOffset, endOffset, textOffset, originalHtml, originalText, markup })
     this.textOffset += originalText.length
@@ -152,6 +158,7 @@ export async function segmentBody(
     element: body,
     parent: null,
     lang: documentLang,
+    dir: undefined,
     isTranslatable: true,
     nextChildIndex: 0,
     lastContentIndex: -1,

@@ -7,7 +7,7 @@ const CLOSERS = "(?:[\"'”’»」』)）\\]]| »|\\{\\d+\\})*"
 const OPENERS = "(?:[\"'“‘«„(\\[¿¡—–-] ?|\\{\\d+\\} ?)*"
 const SPACED_BOUNDARY = `[.!?…؟।॥]${CLOSERS} (?=${OPENERS}[\\p{Lu}\\p{Lo}])`
 // 「…。」と continues the sentence in Japanese.
-const CJK_BOUNDARY = "[。！？][”’」』）]* ?(?![。！？”’」』）とっ]|\\{\\d)"
+const CJK_BOUNDARY = "[。．！？][”’」』）]* ?(?![。．！？”’」』）とっ 0-9０-９]|\\{\\d)"
 // Thai has no terminator, and separates sentences with a space.
 const THAI_BOUNDARY = "[\\u0E01-\\u0E5B] (?=[\\u0E01-\\u0E44])"
 const CANDIDATE_PATTERN = new RegExp(`${SPACED_BOUNDARY}|${CJK_BOUNDARY}|${THAI_BOUNDARY}`, "gu")
@@ -16,6 +16,11 @@ const SHORT_ABBREVIATION_PATTERN = /(?:^|[^\p{L}])(?:\p{Lu}\p{Ll}{0,3}|\p{L})\. 
 // “Why?” Anna asked.
 const QUOTED_EXCLAMATION_PATTERN = /[!?…] ?["'”’»](?:\{\d+\})* (?:\{\d+\})*\p{L}$/u
 const CONTEXT_LENGTH = 16
+const LAST_CHARACTER_PATTERN = /[.!?…؟।॥。．！？"'”’»」』)）\]\u0E01-\u0E5B]/
+
+function findCandidates(text: string): number[] {
+  return Array.from(text.matchAll(CANDIDATE_PATTERN), (match) => match.index + match[0].length)
+}
 
 /** CLDR's rules are slow without a JIT, so they only see the context of a candidate that is about to be used. */
 function isSentenceStart(text: string, offset: number, language: string): boolean {
@@ -27,13 +32,23 @@ function isSentenceStart(text: string, offset: number, language: string): boolea
   return sentences.at(-1) === "A"
 }
 
+/** Whether a sentence ends at `start` and the next begins at `end`. */
+export function isSentenceBoundary(text: string, start: number, end: number, language: string): boolean {
+  if (!LAST_CHARACTER_PATTERN.test(text.charAt(start - 1))) return false
+  const before = `${text.slice(Math.max(start - CONTEXT_LENGTH, 0), start)} `
+  const context = before + text.slice(end, end + CONTEXT_LENGTH)
+  // In Thai the space is the only evidence of a boundary, so the text must have it.
+  if (/[\u0E01-\u0E5B] $/.test(before) && !text.slice(start, end).includes(" ")) return false
+  return findCandidates(context).includes(before.length) && isSentenceStart(context, before.length, language)
+}
+
 /**
  * Splits `text` at sentence boundaries into chunks of at most MAX_CHUNK_LENGTH that concatenate to `text`.
  * A longer sentence is one chunk.
  */
 export function splitIntoChunks(text: string, language: string): string[] {
   if (text.length <= MAX_CHUNK_LENGTH) return [text]
-  const candidates = Array.from(text.matchAll(CANDIDATE_PATTERN), (match) => match.index + match[0].length)
+  const candidates = findCandidates(text)
   const isBoundary = (offset: number): boolean => offset < text.length && isSentenceStart(text, offset, language)
   const chunks: string[] = []
   let start = 0

@@ -7,7 +7,7 @@ interface Correspondence {
   length: number
 }
 
-const UNIT_PATTERN = /[\p{L}\p{M}\p{N}]+|[^\s]/gu
+const UNIT_PATTERN = /[\p{L}\p{M}\p{N}]+|[^ ]/gu
 const MAX_ALIGNED_UNIT_COUNT = 400
 
 function splitUnits(text: string): { text: string; offset: number }[] {

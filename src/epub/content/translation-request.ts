@@ -1,16 +1,11 @@
 import { getSentenceSeparator } from "../language"
 import { collapseWhitespace, hasLetter, removeNonXmlCharacters } from "./characters"
-import type { EncodedRun, GlossaryTerm, SegmentMarkup } from "./content-types"
+import type { EncodedRun, GlossaryTerm } from "./content-types"
 import { substituteTerms } from "./glossary"
-import {
-  formatPieces,
-  getTokens,
-  isValidPlaceholderOrder,
-  normalizePlaceholders,
-  parsePieces,
-  type TextPiece,
-} from "./placeholders"
-import { type Insertion, reattachPlaceholders, separatePlaceholders } from "./reattach-placeholders"
+import { isValidTranslation, normalizePlaceholders, removePlaceholderPadding } from "./placeholder-validation"
+import { formatPieces, parsePieces } from "./placeholders"
+import { type Insertion, reattachPlaceholders, type SeparatedText, separatePlaceholders } from "./reattach-placeholders"
+import { type Section, splitIntoSections } from "./sections"
 import { splitIntoChunks } from "./sentence-chunks"
 
 export interface TranslationRequestOptions {
@@ -21,38 +16,44 @@ export interface TranslationRequestOptions {
 }
 
 export interface TranslationRequest<Result = string | null> {
-  /** What the engine receives. */
+  /** What the engine receives. Empty if glossary terms are the only words. */
   texts: string[]
   /** Takes the translation of each of `texts`, and returns the text to store. */
   parseResponse(translations: string[]): Result
 }
 
-function createChunks(text: string, sourceLang: string): string[] {
-  return splitIntoChunks(text, sourceLang).map((chunk) => chunk.trim())
+interface ChunkedSection extends Section {
+  /** Empty for a section without letters, which is not sent. */
+  chunks: string[]
 }
 
-function joinChunks(translations: string[], targetLang: string): string {
-  const text = translations.map((translation) => translation.trim()).join(getSentenceSeparator(targetLang))
-  return collapseWhitespace(removeNonXmlCharacters(text))
+function chunkSection(section: Section, engineText: string, sourceLang: string): ChunkedSection {
+  const chunks = hasLetter(section.text) ? splitIntoChunks(engineText, sourceLang).map((chunk) => chunk.trim()) : []
+  return { ...section, chunks }
 }
 
-function countBraces(text: string): number {
-  return text.match(/[{}｛｝]/g)?.length ?? 0
+/** Returns a function that consumes the translations of the next section's chunks, and joins them. */
+function createResponseReader(translations: string[], targetLang: string): (section: ChunkedSection) => string {
+  let index = 0
+  return ({ chunks }) => {
+    const texts = chunks.map((chunk) => translations[index++]?.trim() || chunk)
+    return normalizePlaceholders(
+      collapseWhitespace(removeNonXmlCharacters(texts.join(getSentenceSeparator(targetLang)))),
+    )
+  }
 }
 
-/** Engines pad placeholders with spaces. A start tag belongs against the next word, and an end tag against the last. */
-function removePlaceholderPadding(text: string, markup: SegmentMarkup): string {
-  return text.replace(
-    /( ?)\{(\d+)\}( ?)(?=([.,)]?))/g,
-    (match, before: string, digits: string, after: string, punctuation: string) => {
-      const tokens = getTokens(markup, Number(digits))
-      const space = before || after
-      if (tokens.length === 0 || space === "") return match
-      if (tokens.every(({ type }) => type === "start")) return ` {${digits}}`
-      if (tokens.every(({ type }) => type === "end")) return `{${digits}}${punctuation ? "" : " "}`
-      return match
-    },
-  )
+function joinSections<Item extends Section>(
+  sections: Item[],
+  translate: (section: Item) => string,
+  targetLang: string,
+): string {
+  let text = ""
+  for (const section of sections) {
+    text += translate(section)
+    if (section.separator !== "") text += section.separator + getSentenceSeparator(targetLang)
+  }
+  return text
 }
 
 /** The request that keeps all markup. `parseResponse` returns null if the engine damaged a placeholder. */
@@ -61,26 +62,35 @@ export function createTranslationRequest(
   { sourceLang, targetLang, glossary }: TranslationRequestOptions,
 ): TranslationRequest {
   const { markup } = segment
-  const { pieces, replacements } = substituteTerms(segment, glossary)
-  const text = replacements.size === 0 ? segment.originalText : formatPieces(pieces)
-  const texts = createChunks(text, sourceLang)
-  const placeholderCount = (markup.placeholders?.length ?? 0) + replacements.size
+  const { text, replacements } = substituteTerms(segment, glossary)
+  const sections = splitIntoSections(text, markup, sourceLang).map((section) =>
+    chunkSection(section, section.text, sourceLang),
+  )
+  const texts = sections.flatMap(({ chunks }) => chunks)
 
   function parseResponse(translations: string[]): string | null {
-    if (translations.length !== texts.length || translations.some((translation) => translation.trim() === ""))
-      return null
-    const translation = normalizePlaceholders(joinChunks(translations, targetLang))
-    if (placeholderCount === 0 && !translation.includes("{")) return translation
-    const translatedPieces = parsePieces(collapseWhitespace(removePlaceholderPadding(translation, markup)).trim())
-    const numbers = translatedPieces.filter((piece) => typeof piece === "number")
-    if (!isValidPlaceholderOrder(numbers, placeholderCount, markup)) return null
-    if (countBraces(translation) > countBraces(text) || (hasLetter(text) && !hasLetter(translation))) return null
-    return formatPieces(
-      translatedPieces.map((piece) => (typeof piece === "number" ? (replacements.get(piece) ?? piece) : piece)),
-    )
+    if (texts.some((_, index) => !translations[index]?.trim())) return null
+    const readTranslation = createResponseReader(translations, targetLang)
+    const translation = joinSections(sections, (section) => readTranslation(section) || section.text, targetLang)
+    if (!text.includes("{") && !translation.includes("{")) return translation
+    if (!isValidTranslation(text, translation, markup)) return null
+    const pieces = parsePieces(removePlaceholderPadding(translation, markup))
+    return formatPieces(pieces.map((piece) => (typeof piece === "number" ? (replacements.get(piece) ?? piece) : piece)))
   }
 
   return { texts, parseResponse }
+}
+
+/** A glossary term stays in the text as its target text, so that the engine receives a complete sentence. */
+function createPlainSource(text: string, replacements: Map<number, string>): SeparatedText {
+  const separated = separatePlaceholders(
+    parsePieces(text).flatMap((piece) =>
+      typeof piece === "number" ? [piece, replacements.get(piece) ?? ""] : [piece],
+    ),
+  )
+  for (const insertion of separated.insertions)
+    insertion.piece = replacements.get(Number(insertion.piece)) ?? insertion.piece
+  return separated
 }
 
 /** Removes the terms that came through the engine intact. The others remain to be inserted. */
@@ -94,35 +104,29 @@ function omitSurvivingTerms(insertions: Insertion[], translation: string): Inser
   })
 }
 
-/**
- * The request without placeholders. Links, ids and atomic elements are reattached to its result. A glossary term is
- * sent as its target text, so that the sentence is complete, and is inserted if the engine alters it.
- */
+/** The request without placeholders. Links, ids, atomic elements and glossary terms are reattached to its result. */
 export function createFallbackRequest(
   segment: EncodedRun,
   { sourceLang, targetLang, glossary }: TranslationRequestOptions,
 ): TranslationRequest<string> {
-  const { pieces, replacements } = substituteTerms(segment, glossary)
-  const separated = separatePlaceholders(
-    pieces.flatMap((piece): TextPiece[] =>
-      typeof piece === "number" ? [piece, replacements.get(piece) ?? ""] : [piece],
-    ),
-  )
-  const insertions = separated.insertions.map(({ offset, piece }) => ({
-    offset,
-    piece: replacements.get(Number(piece)) ?? piece,
-  }))
-  const texts = createChunks(separated.text, sourceLang)
+  const { markup } = segment
+  const { text, replacements } = substituteTerms(segment, glossary)
+  const sections = splitIntoSections(text, markup, sourceLang).map((section) => {
+    const source = createPlainSource(section.text, replacements)
+    return { ...chunkSection(section, source.text, sourceLang), source }
+  })
 
   function parseResponse(translations: string[]): string {
-    const joined = joinChunks(
-      texts.map((text, index) => translations[index]?.trim() || text),
-      targetLang,
-    )
-    const translation = separatePlaceholders(parsePieces(normalizePlaceholders(joined))).text.trim()
-    const source = { text: separated.text, insertions: omitSurvivingTerms(insertions, translation) }
-    return formatPieces(reattachPlaceholders(source, translation, segment.markup))
+    const readTranslation = createResponseReader(translations, targetLang)
+    const translateSection = (section: (typeof sections)[number]): string => {
+      const { text: sourceText, insertions } = section.source
+      // The engine received no placeholder, so it invented any that it returns.
+      const translation = separatePlaceholders(parsePieces(readTranslation(section))).text.trim() || sourceText
+      const source = { text: sourceText, insertions: omitSurvivingTerms(insertions, translation) }
+      return formatPieces(reattachPlaceholders(source, translation, markup, { estimatesFormatting: false }))
+    }
+    return removePlaceholderPadding(joinSections(sections, translateSection, targetLang), markup)
   }
 
-  return { texts, parseResponse }
+  return { texts: sections.flatMap(({ chunks }) => chunks), parseResponse }
 }

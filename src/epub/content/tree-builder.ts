@@ -162,8 +162,10 @@ export class TreeBuilder implements Partial<Handler> {
     if (this.pendingText === "") return
     const text = decodeText(this.pendingText, this.entities)
     this.pendingText = ""
-    const children = this.scope.parent?.children
-    if (children === undefined) return
+    const { parent, namespace } = this.scope
+    // Indentation is often most of a formula's markup, and has no meaning there.
+    if (parent === null || (namespace === "math" && !holdsOnlyText(parent) && isWhitespace(text))) return
+    const { children } = parent
     const lastIndex = children.length - 1
     const last = lastIndex < 0 ? undefined : children[lastIndex]
     if (typeof last === "string") children[lastIndex] = last + text

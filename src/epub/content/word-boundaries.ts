@@ -1,13 +1,14 @@
-import { countLetters, isUppercase, isWordCharacter } from "./characters"
+import { countLetters, hasUnspacedScript, isUppercase, isWordCharacter } from "./characters"
 import type { MarkupToken, SegmentMarkup } from "./content-types"
 import { EMPHASIS_NAMES } from "./element-names"
 import { appendItem, type FlatRun, type RunItem } from "./flatten-run"
 
 const DROP_CAP_CLASS_PATTERN = /drop|lettrine|initial|first-?letter|capitular/i
 const MAX_DROP_CAP_LENGTH = 4
+const MOVABLE_TYPES = new Set<MarkupToken["type"]>(["start", "end", "anchor", "spacer"])
 
 function isMovable(item: RunItem | undefined): item is MarkupToken {
-  return typeof item === "object" && (item.type === "start" || item.type === "end" || item.type === "anchor")
+  return typeof item === "object" && MOVABLE_TYPES.has(item.type)
 }
 
 function isSameWord(before: RunItem | undefined, after: RunItem | undefined): boolean {
@@ -40,23 +41,32 @@ export function extractDropCap(run: FlatRun): SegmentMarkup["dropCap"] {
   return { startTag: start.html, endTag: end.html }
 }
 
-/** Formatting of a few letters of a word, such as small capitals or a raised ending, has no place in another word. */
-function removePartialWordFormatting({ items, elements }: FlatRun): RunItem[] {
+/** Whether the text at `index` is a few letters of a word, or digits set upright in vertical CJK text. */
+function isWordFragment(items: RunItem[], index: number): boolean {
+  const text = items[index]
+  if (typeof text !== "string" || text.trim().includes(" ")) return false
+  const before = findNeighbor(items, index - 1, -1)
+  const after = findNeighbor(items, index + 1, 1)
+  if (isSameWord(before, text) || isSameWord(text, after)) return true
+  return /^[\d!?]{1,4}$/.test(text) && typeof after === "string" && hasUnspacedScript(after.charAt(0))
+}
+
+/** Formatting of part of a word, such as small capitals or a raised ending, does not apply to the translated word. */
+function removeFragmentFormatting({ items, elements }: FlatRun): RunItem[] {
   const result: RunItem[] = []
   for (let index = 0; index < items.length; index++) {
-    const [item = "", text, end] = [items[index], items[index + 1], items[index + 2]]
-    const isPartialWord =
+    const item = items[index] ?? ""
+    const end = items[index + 2]
+    const isRemoved =
       typeof item === "object" &&
       item.type === "start" &&
       !item.isRequired &&
       !EMPHASIS_NAMES.has(elements[item.pairId]?.name ?? "") &&
       typeof end === "object" &&
       end.type === "end" &&
-      typeof text === "string" &&
-      !text.trim().includes(" ") &&
-      (isSameWord(findNeighbor(items, index, -1), text) || isSameWord(text, findNeighbor(items, index + 2, 1)))
-    appendItem(result, isPartialWord ? text : item)
-    if (isPartialWord) index += 2
+      isWordFragment(items, index + 1)
+    appendItem(result, isRemoved ? (items[index + 1] ?? "") : item)
+    if (isRemoved) index += 2
   }
   return result
 }
@@ -75,7 +85,7 @@ export function moveTagsOutOfWords(run: FlatRun): RunItem[] {
     for (const token of tokens) result.push(token)
     tokens = []
   }
-  for (const item of removePartialWordFormatting(run)) {
+  for (const item of removeFragmentFormatting(run)) {
     const before = result.at(-1)
     if (isMovable(item)) {
       tokens.push(item)
