@@ -6,7 +6,7 @@ const UNDETERMINED = "und"
 const TRADITIONAL_CHINESE_PATTERN = /^zh-(?:Hant|TW|HK|MO)\b/
 
 /** Reduces a tag to its language, and for Chinese its script: "fre_FR" gives "fr", "zh-TW" gives "zh-Hant". */
-export function normalizeLanguageTag(tag: string): string {
+function normalizeLanguageTag(tag: string): string {
   let canonicalTag: string
   try {
     canonicalTag = Intl.getCanonicalLocales(tag.replaceAll("_", "-"))[0] ?? UNDETERMINED

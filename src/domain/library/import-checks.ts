@@ -6,7 +6,7 @@ import type { DomainContext } from "../domain-context"
 import { TEMPORARY_DIRECTORY } from "../storage-paths"
 import { withFileReader } from "./stored-archive"
 
-const REQUIRED_STORAGE_FACTOR = 2
+export const REQUIRED_STORAGE_FACTOR = 2
 
 /** True when less than twice the file's size is free. False when the free space is unknown. */
 export async function hasLowStorage(

@@ -9,8 +9,12 @@ import { listStyleReferences } from "@/epub/package/references"
 import type { YieldIfDue } from "@/epub/time-slicing"
 import type { FileStorage } from "@/services/file-storage"
 
-/** Control characters, and names that could exceed the file systems' 255 bytes. */
-const UNSTORABLE_PATH_PATTERN = /[^ -\uffff]|[^/]{256}|[^/\p{ASCII}]{85}/u
+const MAX_FILE_NAME_BYTES = 255
+
+function isStorablePath(path: string): boolean {
+  const encoder = new TextEncoder()
+  return !path.includes("\0") && path.split("/").every((name) => encoder.encode(name).length <= MAX_FILE_NAME_BYTES)
+}
 
 /**
  * Writes the resources that the book refers to. Each is stored at the path of the reference, not of the entry, so
@@ -45,7 +49,7 @@ export class ResourceExtractor {
     if (this.visitedPaths.has(path)) return null
     this.visitedPaths.add(path)
     const entry = this.publication.archive.findEntry(path)
-    if (!entry || UNSTORABLE_PATH_PATTERN.test(path)) return null
+    if (!entry || !isStorablePath(path)) return null
     this.extractedBytes += entry.sizeBytes
     assertWithinLimit("uncompressed_size", this.extractedBytes)
     return this.writeResource(entry, path).catch(ignoreCorruptEntry)

@@ -9,7 +9,8 @@ import { listMarkupReferences } from "./references"
 const COVER_NAME_PATTERN = /(?:^|[^a-z])(?:front)?(?:cover|couv|portada|copertina|capa\b)/i
 const BACK_COVER_NAME_PATTERN = /back|rear/i
 const MAX_COVER_PAGE_SIZE = 32 * 1024
-const MAX_COVER_PAGE_TEXT_LENGTH = 100
+/** Allows a heading such as "Cover", but not a title page, whose image is a logo. */
+const MAX_COVER_PAGE_TEXT_LENGTH = 16
 
 function hasCoverName({ id, path }: ManifestItem): boolean {
   const names = `${id} ${getFileName(path)}`
