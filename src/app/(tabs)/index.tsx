@@ -1,1 +1,2 @@
-export { NotFoundScreen as default } from "@/features/shell/not-found-screen"
+export { LibraryScreen as default } from "@/features/library/library-screen"
+export { ErrorScreen as ErrorBoundary } from "@/features/shell/error-screen"

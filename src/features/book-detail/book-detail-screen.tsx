@@ -1,0 +1,80 @@
+import { useIsFocused, useLocalSearchParams } from "expo-router"
+import { useHeaderHeight } from "expo-router/react-navigation"
+import { type ReactNode, useState } from "react"
+import { ActivityIndicator, ScrollView, useWindowDimensions, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { LoadError } from "@/components/load-error"
+import type { Book } from "@/db/book-repository"
+import { usePalette } from "@/design/palette-context"
+import { useBook } from "@/store/book-queries"
+import { NotFoundScreen } from "../shell/not-found-screen"
+import { BookDetailHeader } from "./book-detail-header"
+import { BookHero } from "./book-hero"
+import { BookSections, HERO_OVERLAP } from "./book-sections"
+
+/** From this width the hero is a pane beside the sections. */
+const SPLIT_MIN_WIDTH = 640
+
+/** Past this scroll offset the header gets its fill, before the title would slide under its icons. */
+const HEADER_FILL_OFFSET = 64
+
+function StackedLayout({ book }: { book: Book }): ReactNode {
+  const headerHeight = useHeaderHeight()
+  const { height } = useWindowDimensions()
+  const [isOverHero, setIsOverHero] = useState(true)
+  return (
+    <>
+      <BookDetailHeader book={book} isOverHero={isOverHero} />
+      <BookSections
+        book={book}
+        onScroll={(offset) => setIsOverHero(offset < HEADER_FILL_OFFSET)}
+        hero={
+          <BookHero
+            book={book}
+            // Small enough for the main button to be visible without scrolling.
+            coverWidth={Math.min(176, Math.max(72, Math.round((height - 340) * 0.3)))}
+            style={{ paddingTop: headerHeight - 8, paddingBottom: HERO_OVERLAP + 20 }}
+          />
+        }
+      />
+    </>
+  )
+}
+
+function SplitLayout({ book }: { book: Book }): ReactNode {
+  const headerHeight = useHeaderHeight()
+  const insets = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const paneWidth = Math.min(440, Math.round(width * 0.38))
+  return (
+    <View className="flex-1 flex-row" style={{ paddingTop: headerHeight, paddingRight: insets.right }}>
+      <BookDetailHeader book={book} isOverHero={false} />
+      <View style={{ width: paneWidth + insets.left }}>
+        <ScrollView contentContainerClassName="grow" bounces={false}>
+          <BookHero
+            book={book}
+            coverWidth={Math.round(Math.min(paneWidth * 0.6, height * 0.28))}
+            style={{ flexGrow: 1, paddingLeft: insets.left, paddingTop: 16, paddingBottom: insets.bottom + 16 }}
+          />
+        </ScrollView>
+      </View>
+      <View className="flex-1">
+        <BookSections book={book} />
+      </View>
+    </View>
+  )
+}
+
+export function BookDetailScreen(): ReactNode {
+  const { bookId } = useLocalSearchParams<{ bookId: string }>()
+  const palette = usePalette()
+  const isFocused = useIsFocused()
+  const isSplit = useWindowDimensions().width >= SPLIT_MIN_WIDTH
+  const { data: book, isError, refetch } = useBook(bookId)
+
+  if (isError) return <LoadError onRetry={() => void refetch()} />
+  // A deleted book's screen is still sliding away, and must not announce an error.
+  if (book === null) return isFocused && <NotFoundScreen />
+  if (!book || book.status === "importing") return <ActivityIndicator className="flex-1" color={palette.accent} />
+  return isSplit ? <SplitLayout book={book} /> : <StackedLayout book={book} />
+}
