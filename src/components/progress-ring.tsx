@@ -2,18 +2,20 @@ import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import Svg, { Circle } from "react-native-svg"
 import { usePalette } from "@/design/palette-context"
+import type { Tone } from "./app-text"
 
 interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number
   size: number
   strokeWidth: number
+  tone?: Tone
   /** Centred inside the ring. */
   children?: ReactNode
 }
 
 /** Decorative: the text or control beside it states the progress. */
-export function ProgressRing({ progress, size, strokeWidth, children }: ProgressRingProps): ReactNode {
+export function ProgressRing({ progress, size, strokeWidth, tone = "accent", children }: ProgressRingProps): ReactNode {
   const palette = usePalette()
   const center = size / 2
   const radius = center - strokeWidth / 2
@@ -26,7 +28,7 @@ export function ProgressRing({ progress, size, strokeWidth, children }: Progress
         {progress > 0 && (
           <Circle
             {...circle}
-            stroke={palette.accent}
+            stroke={palette[tone]}
             strokeLinecap="round"
             strokeDasharray={[circumference * progress, circumference]}
             transform={`rotate(-90 ${center} ${center})`}

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Icon } from "@/components/icon"
+import { ProgressRing } from "@/components/progress-ring"
 import { Touchable } from "@/components/touchable"
 import type { Chapter } from "@/db/chapter-repository"
 import { usePalette } from "@/design/palette-context"
 import { useFormatters } from "@/i18n/use-formatters"
 import { openReader } from "../library/book-navigation"
-import { ProgressRing } from "./progress-ring"
 
 const CARD_RADIUS = 24
 
@@ -60,7 +60,7 @@ export function ChapterRow({ chapter, index, isLast, canRead }: ChapterRowProps)
             <AppText variant="small" tone="muted">
               {formatPercent(progress)}
             </AppText>
-            <ProgressRing progress={progress} size={20} thickness={3} tone="accent" />
+            <ProgressRing progress={progress} size={20} strokeWidth={3} />
           </>
         )}
       </Touchable>

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Icon } from "@/components/icon"
+import { ProgressRing } from "@/components/progress-ring"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useRuntime } from "@/store/runtime-context"
 import { useIsQueued } from "../library/use-book-display"
 import { describeTranslation, type TranslationFacts } from "./describe-translation"
-import { ProgressRing } from "./progress-ring"
 
 function useRemainingMinutes(bookId: string): number | null {
   const { events, translationQueue } = useRuntime()
@@ -36,7 +36,7 @@ export function TranslationStatus(facts: Pick<TranslationFacts, "book" | "pairPr
       role="status"
       aria-label={[title, icon ? null : percent, message].filter(Boolean).join(", ")}
     >
-      <ProgressRing progress={book.progress} size={60} thickness={4} tone={tone}>
+      <ProgressRing progress={book.progress} size={60} strokeWidth={4} tone={tone}>
         {icon ? (
           <Icon name={icon} size={26} tone={tone} />
         ) : (
