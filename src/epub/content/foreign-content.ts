@@ -64,11 +64,11 @@ export function createForeignRoot(namespace: ForeignNamespace, source: Attribute
 /** Returns null for an element that is not allowed in `parent`. */
 export function createForeignElement(
   namespace: ForeignNamespace,
-  lowercaseName: string,
+  sourceName: string,
   source: Attributes,
   parent: ContentElement,
 ): ContentElement | null {
-  const name = ELEMENT_NAMES[namespace].get(lowercaseName)
+  const name = ELEMENT_NAMES[namespace].get(sourceName.toLowerCase())
   if (name === undefined || holdsOnlyText(parent)) return null
   const attributes = normalizeForeignAttributes(namespace, name, source)
   if ((name === "image" || name === "use") && attributes["xlink:href"] === undefined) return null

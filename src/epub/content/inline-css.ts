@@ -2,7 +2,7 @@ import { normalizeResourceUrl } from "./urls"
 
 const URL_PATTERN = /url\(\s*(?:"([^"]*)"|'([^']*)'|([^()]*))\s*\)/gi
 const REMOTE_IMPORT_PATTERN = /@import\s*(?:url\(\s*)?["']?\s*(?:[a-z]+:|\/\/)[^\s)"']*[^;]*;?/gi
-const MARKUP_DELIMITER_PATTERN = /<!\[CDATA\[|<!--|-->/g
+const MARKUP_DELIMITER_PATTERN = /<!\[CDATA\[|\]\]>|<!--|-->/g
 const SOURCE_LAYOUT_PATTERN =
   /(?:^|;)\s*(?:-[a-z]+-)?(?:direction|unicode-bidi|writing-mode|text-orientation|text-combine[a-z-]*)\s*:[^;]*/gi
 
@@ -22,10 +22,11 @@ export function normalizeStyleAttribute(style: string): string {
 
 /** The result has no `<`, `&` or `]]>`, so XML and HTML read it alike without escaping. */
 export function normalizeStyleElement(css: string): string {
-  const unwrapped = css.replace(MARKUP_DELIMITER_PATTERN, "").replace(/\]\]>/g, " ")
+  const unwrapped = css.replace(MARKUP_DELIMITER_PATTERN, "")
   // The URL of an @namespace rule is an identifier, and is never requested.
   const withNamespaceStrings = unwrapped.replace(/(@namespace[^;(]*)url\(\s*["']?([^"')]*)["']?\s*\)/gi, '$1"$2"')
   return removeRemoteUrls(withNamespaceStrings.replace(REMOTE_IMPORT_PATTERN, ""))
     .replace(/</g, "\\3c ")
     .replace(/&/g, "\\26 ")
+    .replace(/\]\]>/g, "]] >")
 }

@@ -127,15 +127,17 @@ class BodyWriter {
 
   private writeRun(nodes: ContentNode[], { isTranslatable, lang, dir }: Container): void {
     const { segments } = this.body
-    const startOffset = this.body.html.length
-    const originalHtml = this.writeNodes(nodes)
-    const endOffset = this.body.html.length
-    this.contentEndOffset = endOffset
+    const runOffset = this.body.html.length
+    const html = this.writeNodes(nodes)
+    this.contentEndOffset = this.body.html.length
     if (!isTranslatable) return
     const { originalText, markup } = encodeRun(nodes)
     if (!hasLetter(originalText)) return
     if (lang !== undefined && this.isForeignLanguage(lang)) markup.lang = lang
     if (dir !== undefined) markup.dir = dir
+    const startOffset = runOffset + html.search(/[^ \t\n]/)
+    const originalHtml = html.slice(startOffset - runOffset).trimEnd()
+    const endOffset = startOffset + originalHtml.length
     const { textOffset } = this
     segments.push({ order: segments.length, startOffset, endOffset, textOffset, originalHtml, originalText, markup })
     this.textOffset += originalText.length

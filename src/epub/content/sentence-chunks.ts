@@ -28,7 +28,8 @@ function isSentenceStart(text: string, offset: number, language: string): boolea
   if (QUOTED_EXCLAMATION_PATTERN.test(before + text.charAt(offset))) return false
   if (!before.endsWith(". ")) return true
   if (SHORT_ABBREVIATION_PATTERN.test(before)) return false
-  const sentences = sentenceSplit(`${before}A`, suppressions[getPrimaryLanguage(language)])
+  // The library recognizes an abbreviation only after a space.
+  const sentences = sentenceSplit(`${before.replace(/[([“«"]/g, " ")}A`, suppressions[getPrimaryLanguage(language)])
   return sentences.at(-1) === "A"
 }
 

@@ -92,10 +92,9 @@ function isEdge(text: string, offset: number, affinity: Affinity): boolean {
 function snapToWordEdge(text: string, offset: number, min: number, max: number, affinity: Affinity): number {
   for (let distance = 0; ; distance++) {
     const [left, right] = [offset - distance, offset + distance]
-    if (right >= max && (affinity === "end" || left <= min)) return affinity === "end" ? max : min
-    if (left <= min && affinity === "start") return min
     if (right < max && right > min && isEdge(text, right, affinity)) return right
     if (left > min && left < max && isEdge(text, left, affinity)) return left
+    if (affinity === "start" ? left <= min : right >= max) return affinity === "start" ? min : max
   }
 }
 

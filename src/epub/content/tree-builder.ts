@@ -8,7 +8,7 @@ import { type DeclaredEntities, decodeAttributes, decodeText } from "./entities"
 import { createForeignElement, createForeignRoot, type ForeignNamespace, holdsOnlyText } from "./foreign-content"
 import { createHtmlElement } from "./html-element"
 
-const MAX_ELEMENT_DEPTH = 256
+export const MAX_ELEMENT_DEPTH = 256
 
 /** The state inside one open source element. */
 interface Scope {

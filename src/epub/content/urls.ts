@@ -1,4 +1,4 @@
-const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):/i
+const SCHEME_PATTERN = /^([^/?#:]*):/
 const LINK_SCHEMES = new Set(["ftp", "http", "https", "mailto", "tel"])
 const INVALID_URL_CHARACTER_PATTERN = /[\s"<>[\]^`{|}]|%(?![\da-f]{2})|(?<=#.*)#/gi
 
