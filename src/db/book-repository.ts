@@ -130,12 +130,10 @@ export async function updateBookMetadata(
   )
 }
 
+export type ImportResult = Pick<Book, "sourceLang" | "sourceLangDetected" | "unreadableHrefs">
+
 /** The one statement that ends an import. */
-export async function markBookReady(
-  connection: SqlConnection,
-  bookId: string,
-  fields: Pick<Book, "sourceLang" | "sourceLangDetected" | "unreadableHrefs">,
-): Promise<void> {
+export async function markBookReady(connection: SqlConnection, bookId: string, fields: ImportResult): Promise<void> {
   await connection.runStatement(
     `UPDATE books SET status = 'ready', source_lang = ?, source_lang_detected = ?, unreadable_hrefs = ?, updated_at = ?,
        (segment_count, text_length) =

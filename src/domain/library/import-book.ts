@@ -2,6 +2,7 @@ import {
   type Book,
   deleteBookRow,
   findBook,
+  type ImportResult,
   insertImportingBook,
   markBookReady,
   updateBookMetadata,
@@ -27,12 +28,12 @@ type ImportContext = Pick<
   "database" | "fileStorage" | "events" | "translationEngine" | "diagnostics" | "createUuid" | "computeSha256"
 >
 
-/** Fills the row of an importing book from its stored archive, and makes it ready. */
+/** Fills the row of an importing book and its content from its stored archive. */
 async function importArchive(
   context: ImportContext,
   { id: bookId, title: fallbackTitle }: Pick<Book, "id" | "title">,
   reader: FileReader,
-): Promise<void> {
+): Promise<ImportResult> {
   const { database, fileStorage, events, translationEngine } = context
   const yieldIfDue = createTimeSlicer()
   const publication = await openPublication(reader, yieldIfDue)
@@ -59,7 +60,7 @@ async function importArchive(
     yieldIfDue,
   })
   const language = await detectSourceLanguage(translationEngine, languageSample, metadata.language)
-  await markBookReady(database, bookId, { ...language, unreadableHrefs })
+  return { ...language, unreadableHrefs }
 }
 
 async function discardImport(context: ImportContext, bookId: string): Promise<void> {
@@ -87,8 +88,14 @@ export async function importBook(
     await insertImportingBook(database, { id, title, originalPath, sizeBytes: document.sizeBytes, targetLang })
     events.emit({ type: "libraryChanged" })
     await fileStorage.copyFromUri(document.uri, originalPath)
-    await withFileReader(fileStorage, originalPath, (reader) => importArchive(context, { id, title }, reader))
-    const book = await findBook(database, id)
+    const result = await withFileReader(fileStorage, originalPath, (reader) =>
+      importArchive(context, { id, title }, reader),
+    )
+    // The commit is the last operation that can fail, so a ready book is never discarded.
+    const book = await database.runTransaction(async (transaction) => {
+      await markBookReady(transaction, id, result)
+      return findBook(transaction, id)
+    })
     if (!book) throw new Error(`book ${id} was deleted during its import`)
     diagnostics.recordEvent({ name: "book_imported" })
     return book

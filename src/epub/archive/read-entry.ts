@@ -113,7 +113,10 @@ export async function readEntryBytes(entry: ArchiveEntry, yieldIfDue: YieldIfDue
 
 /** The byte order mark or the XML declaration selects the encoding; a stale `meta` element lies past `maxBytes`. */
 async function decodeText(bytes: Uint8Array, yieldIfDue: YieldIfDue, defaultEncoding = "utf-8"): Promise<string> {
-  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding, maxBytes: 64 }))
+  const encoding = getEncoding(bytes, { defaultEncoding, maxBytes: 64 })
+  // The Encoding Standard's name for the obsolete encodings that it has no decoder for.
+  if (encoding === "replacement") throw new EpubError("invalid_archive", "the declared encoding is not supported")
+  const decoder = new TextDecoder(encoding)
   let text = ""
   for (let offset = 0; offset < bytes.length; offset += DECODING_CHUNK_SIZE) {
     text += decoder.decode(bytes.subarray(offset, offset + DECODING_CHUNK_SIZE), { stream: true })
