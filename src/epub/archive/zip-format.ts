@@ -5,7 +5,16 @@ export interface ByteSource {
 }
 
 // The records' signatures, fixed sizes and field offsets, from PKWARE's APPNOTE.TXT, sections 4.3.7 to 4.3.16.
-export const LOCAL_HEADER = { signature: 0x04034b50, size: 30, nameLength: 26, extraLength: 28 }
+export const LOCAL_HEADER = {
+  signature: 0x04034b50,
+  size: 30,
+  method: 8,
+  crc32: 14,
+  compressedSize: 18,
+  uncompressedSize: 22,
+  nameLength: 26,
+  extraLength: 28,
+}
 
 export const DIRECTORY_HEADER = {
   signature: 0x02014b50,
@@ -21,7 +30,14 @@ export const DIRECTORY_HEADER = {
   headerOffset: 42,
 }
 
-export const END_RECORD = { signature: 0x06054b50, size: 22, entryCount: 10, directorySize: 12, directoryOffset: 16 }
+export const END_RECORD = {
+  signature: 0x06054b50,
+  size: 22,
+  diskEntryCount: 8,
+  entryCount: 10,
+  directorySize: 12,
+  directoryOffset: 16,
+}
 
 export const ZIP64_END_RECORD = {
   signature: 0x06064b50,

@@ -8,7 +8,7 @@ const READ_CHUNK_SIZE = 1024 * 1024
 const ENTRY_NAME = "e"
 const DATA_OFFSET = LOCAL_HEADER.size + ENTRY_NAME.length
 
-async function locateData({ source, record }: ArchiveEntry): Promise<number> {
+export async function locateData({ source, record }: ArchiveEntry): Promise<number> {
   const { headerOffset, compressedSize } = record
   if (headerOffset + LOCAL_HEADER.size <= source.sizeBytes) {
     const header = createView(await source.readBytes(headerOffset, LOCAL_HEADER.size))

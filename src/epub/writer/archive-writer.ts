@@ -1,95 +1,89 @@
-import JSZip from "jszip"
 import type { ArchiveEntry } from "../archive/archive"
+import type { DirectoryRecord } from "../archive/central-directory"
 import { ignoreCorruptEntry } from "../archive/read-entry"
-import { loadZipObject } from "../archive/zip-object"
+import { createView, DIRECTORY_HEADER, END_RECORD, LOCAL_HEADER } from "../archive/zip-format"
+import { locateData } from "../archive/zip-object"
 import type { YieldIfDue } from "../time-slicing"
+import { type EncodedEntry, type EncodingOptions, encodeEntry } from "./encode-entry"
 
-/** Level 6 takes up to twice as long without a JIT, for a 3% smaller archive. */
-const COMPRESSION_OPTIONS = { level: 1 }
-const RUN_DURATION_MS = 5
-const WRITE_SIZE_BYTES = 1 << 20
+const COPY_CHUNK_SIZE = 1024 * 1024
 
-type ChunkWriter = (chunk: Uint8Array, progress: number) => Promise<void>
+type DataFieldOffsets = Record<"method" | "crc32" | "compressedSize" | "uncompressedSize", number>
 
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0))
-  let offset = 0
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset)
-    offset += chunk.length
-  }
-  return bytes
+function setDataFields(header: Uint8Array, offsets: DataFieldOffsets, record: DirectoryRecord): void {
+  const view = createView(header)
+  view.setUint16(offsets.method, record.method, true)
+  view.setUint32(offsets.crc32, record.crc32, true)
+  view.setUint32(offsets.compressedSize, record.compressedSize, true)
+  view.setUint32(offsets.uncompressedSize, record.uncompressedSize, true)
 }
 
 /**
- * JSZip advances 16 KB per `setImmediate`, a microtask in React Native, and emits nothing until an entry is complete.
- * Waiting in the same queue is therefore the only opportunity to pause it inside a large entry.
+ * Streams a zip archive. JSZip encodes each entry separately, because it can write a whole archive only from memory,
+ * and needs a blocking pass over every byte to load an entry that it is to copy.
  */
-async function generateZip(zip: JSZip, writeChunk: ChunkWriter, yieldIfDue: YieldIfDue): Promise<void> {
-  const state = { chunks: [] as Uint8Array[], byteCount: 0, progress: 0, isFinished: false }
-  const errors: Error[] = []
-  const stream = zip
-    .generateInternalStream({ type: "uint8array", compression: "DEFLATE", compressionOptions: COMPRESSION_OPTIONS })
-    .on("data", (chunk, { percent }) => {
-      state.chunks.push(chunk)
-      state.byteCount += chunk.length
-      state.progress = percent / 100
-    })
-    .on("error", (error) => errors.push(error))
-    .on("end", () => (state.isFinished = true))
-
-  async function flushChunks(): Promise<void> {
-    while (state.chunks.length > 0) {
-      let byteCount = 0
-      const lastIndex = state.chunks.findIndex((chunk) => (byteCount += chunk.length) >= WRITE_SIZE_BYTES)
-      const batch = state.chunks.splice(0, lastIndex < 0 ? state.chunks.length : lastIndex + 1)
-      await writeChunk(concatenateChunks(batch), state.progress)
-      await yieldIfDue()
-    }
-    state.byteCount = 0
-  }
-
-  while (!state.isFinished) {
-    const deadlineMs = Date.now() + RUN_DURATION_MS
-    stream.resume()
-    do await new Promise((resolve) => setImmediate(resolve))
-    while (!state.isFinished && Date.now() < deadlineMs)
-    stream.pause()
-    if (errors[0]) throw errors[0]
-    if (state.byteCount >= WRITE_SIZE_BYTES) await flushChunks()
-    await yieldIfDue()
-  }
-  await flushChunks()
-}
-
-/** Collects the entries of an EPUB archive in compressed form, and then streams the archive. */
 export class ArchiveWriter {
-  private readonly zip = new JSZip()
+  private readonly directoryRecords: Uint8Array[] = []
+  private offset = 0
 
-  constructor(private readonly yieldIfDue: YieldIfDue) {
-    this.zip.file("mimetype", "application/epub+zip", { compression: "STORE" })
-  }
+  constructor(
+    private readonly writeChunk: (chunk: Uint8Array) => Promise<void>,
+    private readonly yieldIfDue: YieldIfDue,
+  ) {}
 
-  /** Compresses `content` at once, so that no more than one uncompressed document is in memory. */
-  async addEntry(path: string, content: string | Uint8Array | Uint8Array[]): Promise<void> {
+  async addEntry(
+    path: string,
+    content: string | Uint8Array,
+    options: Partial<Pick<EncodingOptions, "compression" | "onProgress">> = {},
+  ): Promise<void> {
     const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content
-    const entryZip = new JSZip().file(path, Array.isArray(bytes) ? concatenateChunks(bytes) : bytes, {
-      createFolders: false,
-    })
-    const chunks: Uint8Array[] = []
-    await generateZip(entryZip, async (chunk) => void chunks.push(chunk), this.yieldIfDue)
-    await this.zip.loadAsync(concatenateChunks(chunks))
+    const compression = bytes.length === 0 ? "STORE" : "DEFLATE"
+    await this.writeEntry(await encodeEntry(path, bytes, { compression, ...options, yieldIfDue: this.yieldIfDue }))
   }
 
-  /** JSZip copies an entry's bytes as they are when its compression method stays the same. */
+  /** Copies the entry's data without inflating it. An entry that the source has truncated becomes empty. */
   async copyEntry(path: string, entry: ArchiveEntry): Promise<void> {
-    const zipObject = await loadZipObject(entry).catch(ignoreCorruptEntry)
-    if (!zipObject) return this.addEntry(path, "")
-    zipObject.options.compression = entry.isStored ? "STORE" : "DEFLATE"
-    this.zip.files[path] = zipObject
+    const { source, record } = entry
+    const dataOffset = await locateData(entry).catch(ignoreCorruptEntry)
+    if (dataOffset === null) return this.addEntry(path, "")
+
+    const header = await encodeEntry(path, new Uint8Array(), { compression: "STORE", yieldIfDue: this.yieldIfDue })
+    setDataFields(header.body, LOCAL_HEADER, record)
+    setDataFields(header.directoryRecord, DIRECTORY_HEADER, record)
+    await this.writeEntry(header)
+    for (let offset = 0; offset < record.compressedSize; offset += COPY_CHUNK_SIZE) {
+      const length = Math.min(COPY_CHUNK_SIZE, record.compressedSize - offset)
+      await this.writeBytes(await source.readBytes(dataOffset + offset, length))
+    }
   }
 
-  writeArchive(writeChunk: ChunkWriter): Promise<void> {
-    return generateZip(this.zip, writeChunk, this.yieldIfDue)
+  /** Writes the central directory. */
+  async finishArchive(): Promise<void> {
+    const directorySize = this.directoryRecords.reduce((size, record) => size + record.length, 0)
+    const bytes = new Uint8Array(directorySize + END_RECORD.size)
+    let recordOffset = 0
+    for (const record of this.directoryRecords) {
+      bytes.set(record, recordOffset)
+      recordOffset += record.length
+    }
+    const endRecord = createView(bytes.subarray(directorySize))
+    endRecord.setUint32(0, END_RECORD.signature, true)
+    endRecord.setUint16(END_RECORD.diskEntryCount, this.directoryRecords.length, true)
+    endRecord.setUint16(END_RECORD.entryCount, this.directoryRecords.length, true)
+    endRecord.setUint32(END_RECORD.directorySize, directorySize, true)
+    endRecord.setUint32(END_RECORD.directoryOffset, this.offset, true)
+    await this.writeBytes(bytes)
+  }
+
+  private writeEntry({ body, directoryRecord }: EncodedEntry): Promise<void> {
+    createView(directoryRecord).setUint32(DIRECTORY_HEADER.headerOffset, this.offset, true)
+    this.directoryRecords.push(directoryRecord)
+    return this.writeBytes(body)
+  }
+
+  private async writeBytes(bytes: Uint8Array): Promise<void> {
+    this.offset += bytes.length
+    await this.writeChunk(bytes)
+    await this.yieldIfDue()
   }
 }

@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils"
 import { getTextDirection } from "../language"
 import type { YieldIfDue } from "../time-slicing"
 import type { MarkupRepairer } from "./markup-repair"
@@ -33,13 +34,13 @@ function serializeDocumentStart({ title, shell }: OutputDocument, edition: Editi
   return `<html${rootAttributes}>\n${head}\n<body${bodyAttributes}>`
 }
 
-/** Returns the XHTML file in UTF-8 chunks, one for each part. */
+/** Returns the XHTML file in UTF-8. */
 export async function encodeDocument(
   document: OutputDocument,
   edition: Edition,
   repairer: MarkupRepairer,
   yieldIfDue: YieldIfDue,
-): Promise<Uint8Array[]> {
+): Promise<Uint8Array> {
   const encoder = new TextEncoder()
   const start = repairer.repairMarkup(serializeDocumentStart(document, edition))
   const chunks = [encoder.encode(`${XML_DECLARATION}<!DOCTYPE html>\n${start}`)]
@@ -49,5 +50,5 @@ export async function encodeDocument(
     chunks.push(encoder.encode(repairer.repairMarkup(html)))
     await yieldIfDue()
   }
-  return [...chunks, encoder.encode("</body>\n</html>\n")]
+  return concatBytes(...chunks, encoder.encode("</body>\n</html>\n"))
 }

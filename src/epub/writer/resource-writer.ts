@@ -46,7 +46,7 @@ async function writeResource(context: WriterContext, entry: ArchiveEntry, mediaT
 
 /** Writes every resource that the documents need, except `writtenPaths`. Call it after the documents are written. */
 export async function writeResources(context: WriterContext, writtenPaths: Set<string>): Promise<OutputItem[]> {
-  const { publication, output, references, coverEntry, yieldIfDue } = context
+  const { publication, output, progress, references, coverEntry } = context
   const { archive, packageDocument, obfuscatedFonts } = publication
   const declaredMediaTypes = new Map(packageDocument.manifest.map((item) => [item.path, item.mediaType]))
   const entries = references.referencedEntries
@@ -61,7 +61,7 @@ export async function writeResources(context: WriterContext, writtenPaths: Set<s
     if (writtenPaths.has(path)) continue
     const mediaType = await writeResource(context, entry, getMediaType(path, declaredMediaTypes.get(path)))
     items.push({ path, mediaType, properties: path === coverEntry?.path ? ["cover-image"] : [] })
-    await yieldIfDue()
+    progress.startEntry(entry)(1)
   }
   for (const url of references.remoteMediaUrls) {
     items.push({ path: url, isRemote: true, mediaType: getMediaType(url, "audio/mpeg"), properties: [] })

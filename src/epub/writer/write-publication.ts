@@ -6,6 +6,7 @@ import type { Publication } from "../package/publication"
 import type { YieldIfDue } from "../time-slicing"
 import { ArchiveWriter } from "./archive-writer"
 import { encodeDocument, getRootAttributes } from "./document-writer"
+import { ExportProgress } from "./export-progress"
 import { MarkupRepairer } from "./markup-repair"
 import { NCX_MEDIA_TYPE, XHTML_MEDIA_TYPE } from "./media-types"
 import { buildNavigationLinks } from "./navigation-links"
@@ -17,8 +18,6 @@ import { writeResources } from "./resource-writer"
 import { prepareUnlistedDocuments } from "./unlisted-documents"
 import type { Edition, OutputDocument, WriterContext } from "./writer-types"
 
-/** The share of the progress that rendering the documents takes. The rest is the final copy to the file. */
-const DOCUMENT_PROGRESS_SHARE = 0.9
 const SPINE_PROPERTY_PATTERN =
   /^(?:page-spread-(?:left|right)|rendition:(?:(?:layout|orientation|spread|flow|page-spread)-[a-z-]+|align-x-center))$/
 
@@ -47,15 +46,17 @@ function getMirroredStartSide({ sourceLang, targetLang }: Edition): WriterContex
 }
 
 async function writeDocument(context: WriterContext, document: OutputDocument): Promise<OutputItem> {
-  const { publication, edition, output, references, mirroredStartSide, yieldIfDue } = context
+  const { publication, edition, output, progress, references, mirroredStartSide, yieldIfDue } = context
   const path = getDocumentPath(document.path)
-  const svgEntry = getResourceKind(path) === "svg" && publication.archive.findEntry(path)
-  if (svgEntry) {
-    await output.copyEntry(getOutputPath(path), svgEntry)
+  const entry = publication.archive.findEntry(path)
+  const onProgress = progress.startEntry(entry)
+  if (entry && getResourceKind(path) === "svg") {
+    await output.copyEntry(getOutputPath(path), entry)
     return { path, mediaType: "image/svg+xml", properties: [] }
   }
   const repairer = new MarkupRepairer(path, references, mirroredStartSide)
-  await output.addEntry(getOutputPath(path), await encodeDocument(document, edition, repairer, yieldIfDue))
+  const content = await encodeDocument(document, edition, repairer, yieldIfDue)
+  await output.addEntry(getOutputPath(path), content, { onProgress })
   const { properties } = document.shell
   return {
     path,
@@ -105,34 +106,28 @@ export async function writePublication(publication: Publication, options: WriteO
   const { archive, packageDocument } = publication
   const unlisted = await prepareUnlistedDocuments(publication, edition, yieldIfDue)
   const documents = [...chapters, ...unlisted]
-  const output = new ArchiveWriter(yieldIfDue)
+  const output = new ArchiveWriter(writeChunk, yieldIfDue)
   const context: WriterContext = {
     publication,
     edition,
     coverEntry: await findCoverEntry(publication, yieldIfDue),
     output,
+    progress: new ExportProgress(archive.entries, onProgress),
     references: new ReferenceResolver(archive, new Map(documents.map(describeLinkableDocument))),
     mirroredStartSide: getMirroredStartSide(edition),
     yieldIfDue,
   }
+  await output.addEntry("mimetype", "application/epub+zip", { compression: "STORE" })
   await output.addEntry("META-INF/container.xml", serializeContainer(packageDocument.path))
 
   const items: OutputItem[] = []
-  const partCount = documents.reduce((count, document) => count + document.parts.length, 0)
-  let writtenPartCount = 0
-  for (const document of documents) {
-    items.push(await writeDocument(context, document))
-    writtenPartCount += document.parts.length
-    onProgress((DOCUMENT_PROGRESS_SHARE * writtenPartCount) / partCount)
-  }
+  for (const document of documents) items.push(await writeDocument(context, document))
   items.push(...(await writeNavigation(context, chapters)))
   const allItems = items.concat(await writeResources(context, new Set(items.map((item) => item.path))))
 
   const spine = buildSpine(context, chapters, unlisted)
   const packageXml = serializePackageDocument(packageDocument, edition, allItems, spine)
   await output.addEntry(getOutputPath(packageDocument.path), packageXml)
-  await output.writeArchive(async (chunk, progress) => {
-    await writeChunk(chunk)
-    onProgress(DOCUMENT_PROGRESS_SHARE + (1 - DOCUMENT_PROGRESS_SHARE) * progress)
-  })
+  await output.finishArchive()
+  onProgress(1)
 }

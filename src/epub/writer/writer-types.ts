@@ -3,6 +3,7 @@ import type { DocumentShell, ReadingMode } from "../content/content-types"
 import type { Publication } from "../package/publication"
 import type { YieldIfDue } from "../time-slicing"
 import type { ArchiveWriter } from "./archive-writer"
+import type { ExportProgress } from "./export-progress"
 import type { ReferenceResolver } from "./reference-resolver"
 import type { StyleOptions } from "./stylesheet"
 
@@ -36,6 +37,7 @@ export interface WriterContext {
   edition: Edition
   coverEntry: ArchiveEntry | null
   output: ArchiveWriter
+  progress: ExportProgress
   references: ReferenceResolver
   mirroredStartSide: StyleOptions["mirroredStartSide"]
   yieldIfDue: YieldIfDue
