@@ -17,8 +17,8 @@ const NATIONAL_CHARACTER_SETS: Partial<Record<FontScript, CharacterSet>> = {
   korean: { encoding: "euc-kr", leadBytes: [0x81, 0xc8], trailBytes: [0x41, 0xfe] },
   // GB 2312
   "chinese-simplified": { encoding: "gbk", leadBytes: [0xa1, 0xf7], trailBytes: [0xa1, 0xfe] },
-  // Big5, the frequently used characters
-  "chinese-traditional": { encoding: "big5", leadBytes: [0xa1, 0xc6], trailBytes: [0x40, 0xfe] },
+  // Big5
+  "chinese-traditional": { encoding: "big5", leadBytes: [0xa1, 0xf9], trailBytes: [0x40, 0xfe] },
 }
 
 /** Alphabets and punctuation, then kana and CJK punctuation, then full-width forms. */

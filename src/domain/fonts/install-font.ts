@@ -1,12 +1,10 @@
-import JSZip from "jszip"
+import { unzipSync } from "fflate"
 import type { DomainContext } from "../domain-context"
 import { TEMPORARY_DIRECTORY } from "../storage-paths"
 import { getFontDirectory } from "./font-catalog"
-import { FONT_FACES, type FontCatalogEntry, LICENSE_FILE_NAME } from "./font-package"
+import type { FontCatalogEntry } from "./font-package"
 
 export type InstallContext = Pick<DomainContext, "fileStorage" | "createUuid" | "computeSha256">
-
-const PACKAGE_FILE_NAMES = [LICENSE_FILE_NAME, ...FONT_FACES.map((face) => face.fileName)]
 
 /**
  * Calls `fetchPackage` with a temporary path, verifies that file, and unpacks it. The font's directory appears in
@@ -26,10 +24,9 @@ export async function installFont(
     const sha256 = await computeSha256(bytes)
     if (sha256 !== entry.sha256) throw new Error(`font ${entry.id} has sha256 ${sha256}, expected ${entry.sha256}`)
 
-    const zip = await JSZip.loadAsync(bytes)
-    for (const fileName of PACKAGE_FILE_NAMES) {
-      const file = zip.file(fileName)
-      if (file) await fileStorage.writeFile(`${unpackedDirectory}/${fileName}`, await file.async("uint8array"))
+    // The entries are uncompressed, so this only copies. JSZip would visit every byte and block the UI.
+    for (const [fileName, content] of Object.entries(unzipSync(bytes))) {
+      await fileStorage.writeFile(`${unpackedDirectory}/${fileName}`, content)
     }
     await fileStorage.movePath(unpackedDirectory, getFontDirectory(entry))
   } finally {
