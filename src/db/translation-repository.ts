@@ -8,8 +8,13 @@ export interface SegmentChange {
   translatedText: string | null
 }
 
-export interface LabelResult {
+export interface PendingLabel {
+  rowId: number
   originalText: string
+}
+
+export interface LabelResult {
+  rowId: number
   /** Null marks the label as failed. */
   translatedText: string | null
 }
@@ -20,7 +25,7 @@ const IN_BOOK = "chapter_id IN (SELECT id FROM chapters WHERE book_id = ?1)"
 export function listPendingSegments(connection: SqlConnection, bookId: string, limit: number): Promise<Segment[]> {
   return selectSegments(
     connection,
-    `JOIN chapters ON chapters.id = chapter_id
+    `JOIN chapters INDEXED BY unfinished_chapters ON chapters.id = chapter_id
      WHERE book_id = ? AND translated_count + error_count < segment_count AND state = 'pending'
      ORDER BY spine_index, segment_order LIMIT ?`,
     [bookId, limit],
@@ -74,24 +79,20 @@ export async function saveSegmentChanges(
 }
 
 /** In insertion order, which starts with the title. */
-export async function listPendingLabels(connection: SqlConnection, bookId: string, limit: number): Promise<string[]> {
-  const rows = await connection.getRows<{ text: string }>(
-    "SELECT original_text AS text FROM labels WHERE book_id = ? AND state = 'pending' ORDER BY rowid LIMIT ?",
+export function listPendingLabels(connection: SqlConnection, bookId: string, limit: number): Promise<PendingLabel[]> {
+  return connection.getRows<PendingLabel>(
+    `SELECT rowid AS rowId, original_text AS originalText FROM labels
+     WHERE book_id = ? AND state = 'pending' ORDER BY rowid LIMIT ?`,
     [bookId, limit],
   )
-  return rows.map((row) => row.text)
 }
 
-export async function saveLabelResults(
-  connection: SqlConnection,
-  bookId: string,
-  results: LabelResult[],
-): Promise<void> {
+export async function saveLabelResults(connection: SqlConnection, results: LabelResult[]): Promise<void> {
   await connection.runStatement(
     `UPDATE labels SET state = iif(value ->> 'translatedText' IS NULL, 'error', 'done'),
        translated_text = coalesce(value ->> 'translatedText', translated_text)
-     FROM json_each(?) WHERE book_id = ? AND original_text = value ->> 'originalText'`,
-    [JSON.stringify(results), bookId],
+     FROM json_each(?) WHERE labels.rowid = value ->> 'rowId'`,
+    [JSON.stringify(results)],
   )
 }
 

@@ -1,5 +1,5 @@
 import type { Segment } from "@/db/segment-repository"
-import type { LabelResult, SegmentChange } from "@/db/translation-repository"
+import type { LabelResult, PendingLabel, SegmentChange } from "@/db/translation-repository"
 import type { EncodedRun, GlossaryTerm } from "@/epub/content/content-types"
 import { createTextSegment } from "@/epub/content/encode-run"
 import { getPlainText } from "@/epub/content/plain-text"
@@ -38,11 +38,11 @@ export async function translateSegments(session: TranslationSession, segments: S
   })
 }
 
-export async function translateLabels(session: TranslationSession, labels: string[]): Promise<LabelResult[]> {
-  const runs = labels.map((label) => ({ label, ...createTextSegment(label) }))
+export async function translateLabels(session: TranslationSession, labels: PendingLabel[]): Promise<LabelResult[]> {
+  const runs = labels.map(({ rowId, originalText }) => ({ rowId, ...createTextSegment(originalText) }))
   const translations = await translateRuns(session, runs)
-  return runs.map(({ label, markup }, index) => {
+  return runs.map(({ rowId, markup }, index) => {
     const translation = translations[index]
-    return { originalText: label, translatedText: translation ? getPlainText(translation, markup) : null }
+    return { rowId, translatedText: translation ? getPlainText(translation, markup) : null }
   })
 }

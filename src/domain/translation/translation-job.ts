@@ -4,6 +4,7 @@ import type { Segment } from "@/db/segment-repository"
 import {
   listPendingLabels,
   listPendingSegments,
+  type PendingLabel,
   saveLabelResults,
   saveSegmentChanges,
   sumPendingTextLength,
@@ -90,10 +91,10 @@ export class TranslationJob {
     context.events.emit({ type: "bookChanged", bookId: book.id })
   }
 
-  private async translateLabelBatch(session: TranslationSession, labels: string[]): Promise<void> {
+  private async translateLabelBatch(session: TranslationSession, labels: PendingLabel[]): Promise<void> {
     const { context, book } = this
     const results = await translateLabels(session, labels)
-    if (await commitIfCurrent(context, book, (transaction) => saveLabelResults(transaction, book.id, results))) {
+    if (await commitIfCurrent(context, book, (transaction) => saveLabelResults(transaction, results))) {
       context.events.emit({ type: "bookChanged", bookId: book.id })
     }
   }
