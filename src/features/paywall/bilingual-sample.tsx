@@ -6,21 +6,22 @@ import { usePalette } from "@/design/palette-context"
 const SERIF_FAMILY = Platform.select({ ios: "Georgia", default: "serif" })
 const TRANSLATION_OPACITY = 0.6
 
-const LIGHT_PAGE = { paper: "#FBF4E6", ink: "#0F0A07", accent: "#954D17" }
-const DARK_PAGE = { paper: "#1B1714", ink: "#FBF4E6", accent: "#E0914D" }
+const LIGHT_PAGE = { paper: "#FBF4E6", backPaper: "#FBF4E673", ink: "#0F0A07", accent: "#954D17" }
+const DARK_PAGE = { paper: "#1B1714", backPaper: "#FBF4E62E", ink: "#FBF4E6", accent: "#E0914D" }
 
 /** A page in bilingual mode, on a second leaf. It is an illustration, so it ignores the system text size. */
-export function BilingualSample(): ReactNode {
+export function BilingualSample({ isAbridged }: { isAbridged: boolean }): ReactNode {
   const { t } = useTranslation()
-  const { paper, ink, accent } = usePalette().isDark ? DARK_PAGE : LIGHT_PAGE
+  const { paper, backPaper, ink, accent } = usePalette().isDark ? DARK_PAGE : LIGHT_PAGE
+  const passages = isAbridged ? (["second"] as const) : (["first", "second"] as const)
   return (
     <View className="w-[78%] max-w-[330px]" accessible role="img" aria-label={t("paywall.sample.label")}>
-      <View style={[styles.leaf, styles.backLeaf, { backgroundColor: paper }]} />
+      <View style={[styles.leaf, styles.backLeaf, { backgroundColor: backPaper }]} />
       <View style={[styles.leaf, styles.frontLeaf, { backgroundColor: paper }]}>
         <Text allowFontScaling={false} numberOfLines={1} style={[styles.runningHead, { color: accent }]}>
           {t("paywall.sample.title")}
         </Text>
-        {(["first", "second"] as const).map((passage) => (
+        {passages.map((passage) => (
           <View key={passage} className="gap-0.5">
             <Text allowFontScaling={false} style={[styles.passage, { color: ink }]}>
               {t(`paywall.sample.${passage}.original`)}
@@ -37,7 +38,7 @@ export function BilingualSample(): ReactNode {
 
 const styles = StyleSheet.create({
   leaf: { borderRadius: 6, borderTopRightRadius: 28, borderBottomLeftRadius: 28 },
-  backLeaf: { position: "absolute", inset: 0, opacity: 0.45, transform: [{ translateX: 10 }, { rotate: "5deg" }] },
+  backLeaf: { position: "absolute", inset: 0, transform: [{ translateX: 10 }, { rotate: "5deg" }] },
   frontLeaf: {
     gap: 10,
     paddingHorizontal: 22,

@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from "expo-router"
+import { StatusBar } from "expo-status-bar"
 import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { Platform, ScrollView, useWindowDimensions, View, type ViewStyle } from "react-native"
@@ -6,7 +7,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "@/components/app-text"
 import { Button } from "@/components/button"
 import { IconButton } from "@/components/icon-button"
-import { COMPACT_HEIGHT } from "@/design/layout"
 import { usePalette } from "@/design/palette-context"
 import { useIsPro } from "@/store/entitlement-queries"
 import { BenefitList } from "./benefit-list"
@@ -17,11 +17,14 @@ import { notifyPaywallClosed } from "./use-require-pro"
 
 const COLUMN_CLASS_NAME = "w-full max-w-[480px] self-center px-6"
 
-function Hero({ style }: { style: ViewStyle }): ReactNode {
+/** Below this window height the full offer would need scrolling. */
+const FULL_OFFER_MIN_HEIGHT = 720
+
+function Hero({ style, isAbridged = false }: { style: ViewStyle; isAbridged?: boolean }): ReactNode {
   return (
-    <View className="items-center justify-center overflow-hidden py-8" style={style}>
+    <View className="items-center justify-center overflow-hidden py-6" style={style}>
       <ProGradient />
-      <BilingualSample />
+      <BilingualSample isAbridged={isAbridged} />
     </View>
   )
 }
@@ -48,7 +51,8 @@ export function PaywallScreen(): ReactNode {
   const isPro = useIsPro()
   useEffect(() => notifyPaywallClosed, [])
 
-  const isSideBySide = height < COMPACT_HEIGHT && width > height
+  const isSideBySide = width > height
+  const isCompact = height < FULL_OFFER_MIN_HEIGHT
   // An iOS modal starts below the status bar, but the insets are those of the window.
   const topInset = Platform.OS === "ios" ? 0 : insets.top
 
@@ -59,13 +63,14 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <View className="flex-1 flex-row" style={{ backgroundColor: palette.background }}>
+      {!isSideBySide && <StatusBar style="light" />}
       {isSideBySide && <Hero style={{ flex: 0.85, paddingLeft: insets.left }} />}
       <View className="flex-1" style={isSideBySide && { paddingTop: topInset, paddingRight: insets.right }}>
-        <ScrollView contentContainerClassName="grow" bounces={false}>
-          {!isSideBySide && <Hero style={{ flexGrow: 1, paddingTop: topInset + 52 }} />}
-          <View className={`${COLUMN_CLASS_NAME} gap-5 py-5`}>
+        <ScrollView contentContainerClassName="grow justify-center" bounces={false}>
+          {!isSideBySide && <Hero style={{ flexGrow: 1, paddingTop: topInset + 56 }} isAbridged={isCompact} />}
+          <View className={`${COLUMN_CLASS_NAME} gap-4 py-4`}>
             <Heading isPro={isPro} />
-            <BenefitList requestedFeature={feature} isUnlocked={isPro} />
+            <BenefitList requestedFeature={feature} isUnlocked={isPro} isCompact={isCompact} />
           </View>
         </ScrollView>
         <View
