@@ -27,7 +27,7 @@ function wrapChildren(
   let pending: ContentNode[] = []
   const flushPending = (): void => {
     if (!pending.every(isWhitespace)) children.push(wrap(pending))
-    else if (pending.length > 0) children.push("\n")
+    else children.push(...pending)
     pending = []
   }
   for (const child of parent.children) {

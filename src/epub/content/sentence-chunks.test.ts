@@ -28,3 +28,7 @@ test.each([
 test("does not cut text of 1,000 characters", () => {
   expect(splitIntoChunks("It ended. ".repeat(100), "en")).toHaveLength(1)
 })
+
+test("returns one sentence per chunk for a maxLength of 1", () => {
+  expect(splitIntoChunks("It ended. Then it began. Why?", "en", 1)).toEqual(["It ended. ", "Then it began. ", "Why?"])
+})

@@ -44,18 +44,18 @@ export function isSentenceBoundary(text: string, start: number, end: number, lan
 }
 
 /**
- * Splits `text` at sentence boundaries into chunks of at most MAX_CHUNK_LENGTH that concatenate to `text`.
+ * Splits `text` at sentence boundaries into chunks of at most `maxLength` that concatenate to `text`.
  * A longer sentence is one chunk.
  */
-export function splitIntoChunks(text: string, language: string): string[] {
-  if (text.length <= MAX_CHUNK_LENGTH) return [text]
+export function splitIntoChunks(text: string, language: string, maxLength = MAX_CHUNK_LENGTH): string[] {
+  if (text.length <= maxLength) return [text]
   const candidates = findCandidates(text)
   const isBoundary = (offset: number): boolean => offset < text.length && isSentenceStart(text, offset, language)
   const chunks: string[] = []
   let start = 0
   let fittingOffsets: number[] = []
   for (const offset of [...candidates, text.length]) {
-    while (offset - start > MAX_CHUNK_LENGTH && fittingOffsets.length > 0) {
+    while (offset - start > maxLength && fittingOffsets.length > 0) {
       const cutIndex = fittingOffsets.findLastIndex(isBoundary)
       const end = fittingOffsets[cutIndex]
       fittingOffsets = end === undefined ? [] : fittingOffsets.slice(cutIndex + 1)
