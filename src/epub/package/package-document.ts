@@ -1,10 +1,12 @@
 import { type Archive, type ArchiveEntry, findReferencedEntry } from "../archive/archive"
 import { resolveHref } from "../archive/paths"
 import { EpubError } from "../epub-error"
+import type { YieldIfDue } from "../time-slicing"
 import { type Metadata, parseMetadata } from "./metadata"
 import { findElements, parseXml, splitTokens, type XmlElement } from "./xml"
 
 const NCX_MEDIA_TYPE = "application/x-dtbncx+xml"
+const LIST_BATCH_SIZE = 100
 
 export type ResourceKind = "document" | "svg" | "image" | "other"
 
@@ -51,6 +53,24 @@ export function getResourceKind(path: string, mediaType = ""): ResourceKind {
   return /html|oeb1-document|dtbook|\/xml$/.test(mediaType) ? "document" : "other"
 }
 
+/** Parses the manifest or the spine in batches, because a serial novel lists thousands of documents. */
+async function parseList(
+  packageElement: XmlElement,
+  names: { list: string; item: string },
+  yieldIfDue: YieldIfDue,
+): Promise<XmlElement[]> {
+  const content = findElements(packageElement, names.list)[0]?.text ?? ""
+  const itemSources = content.replace(/<!--[^]*?(?:-->|$)/g, "").split(/(?=<[^/])/)
+  const items: XmlElement[] = []
+  for (let index = 0; index < itemSources.length; index += LIST_BATCH_SIZE) {
+    await yieldIfDue()
+    const batch = parseXml(itemSources.slice(index, index + LIST_BATCH_SIZE).join(""))
+    if (!batch) throw new EpubError("missing_package", `the ${names.list} cannot be parsed after item ${index}`)
+    items.push(...findElements(batch, names.item))
+  }
+  return items
+}
+
 function parseManifestItem({ attributes }: XmlElement, packagePath: string, archive: Archive): ManifestItem {
   const href = attributes.href ?? ""
   // Some tools leave "#" and "?" in a file name unescaped.
@@ -82,9 +102,9 @@ function findDisplayedItem(item: ManifestItem, itemsById: Map<string, ManifestIt
   return [...chain].find((candidate) => candidate.kind !== "other" && candidate.entry) ?? item
 }
 
-function parseSpine(spineElement: XmlElement | undefined, itemsById: Map<string, ManifestItem>): SpineItem[] {
+function parseSpine(itemrefs: XmlElement[], itemsById: Map<string, ManifestItem>): SpineItem[] {
   const spineByPath = new Map<string, SpineItem>()
-  for (const { attributes } of findElements(spineElement, "itemref")) {
+  for (const { attributes } of itemrefs) {
     const idref = attributes.idref?.trim() ?? ""
     const declaredItem = itemsById.get(idref)
     const item = declaredItem ? findDisplayedItem(declaredItem, itemsById) : null
@@ -96,13 +116,22 @@ function parseSpine(spineElement: XmlElement | undefined, itemsById: Map<string,
   return [...spineByPath.values()]
 }
 
-export function parsePackageDocument(source: string, path: string, archive: Archive): PackageDocument {
+export async function parsePackageDocument(
+  source: string,
+  path: string,
+  archive: Archive,
+  yieldIfDue: YieldIfDue,
+): Promise<PackageDocument> {
   const [packageElement] = findElements(parseXml(source), "package")
   if (!packageElement) throw new EpubError("missing_package", "the package document has no package element")
 
-  const manifest = findElements(packageElement, "item").map((item) => parseManifestItem(item, path, archive))
+  const manifest: ManifestItem[] = []
+  for (const element of await parseList(packageElement, { list: "manifest", item: "item" }, yieldIfDue)) {
+    manifest.push(parseManifestItem(element, path, archive))
+    await yieldIfDue()
+  }
   const itemsById = new Map(manifest.map((item) => [item.id, item]))
-  const spine = parseSpine(findElements(packageElement, "spine")[0], itemsById)
+  const spine = parseSpine(await parseList(packageElement, { list: "spine", item: "itemref" }, yieldIfDue), itemsById)
   if (spine.length === 0) throw new EpubError("missing_package", "the package document has no spine item")
 
   const presentItems = manifest.filter((item) => item.entry)

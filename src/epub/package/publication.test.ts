@@ -78,6 +78,20 @@ describe("spine", () => {
     expect(await listSpinePaths({ transformPackage })).toEqual(["OEBPS/chapter-1.xhtml"])
   })
 
+  test("keeps the order of a long spine", async () => {
+    const paths = Array.from({ length: 250 }, (_, index) => `${index}.xhtml`)
+
+    const spinePaths = await listSpinePaths({ chapters: paths.map((path) => ({ path })) })
+
+    expect(spinePaths).toEqual(paths.map((path) => `OEBPS/${path}`))
+  })
+
+  test("skips an itemref in a comment", async () => {
+    const transformPackage = (xml: string) => xml.replace(/<itemref idref="chapter-1"[^>]*>/, "<!-- $& -->")
+
+    expect(await listSpinePaths({ chapters: ["", ""], transformPackage })).toEqual(["OEBPS/chapter-2.xhtml"])
+  })
+
   test("lists a repeated document once", async () => {
     const chapters = [{ path: "a.xhtml" }, { path: "b.xhtml" }, { path: "a.xhtml" }]
 

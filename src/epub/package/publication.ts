@@ -32,11 +32,8 @@ export async function openPublication(source: ByteSource, yieldIfDue: YieldIfDue
   const archive = await openArchive(source, yieldIfDue)
   const packageEntry = await findPackageEntry(archive, yieldIfDue)
   if (!packageEntry) throw new EpubError("missing_package", "the archive has no package document")
-  const packageDocument = parsePackageDocument(
-    await readEntryText(packageEntry, yieldIfDue),
-    packageEntry.path,
-    archive,
-  )
+  const packageSource = await readEntryText(packageEntry, yieldIfDue)
+  const packageDocument = await parsePackageDocument(packageSource, packageEntry.path, archive, yieldIfDue)
 
   const encryption = await readMetaInfDocument(archive, "encryption.xml", yieldIfDue)
   const obfuscatedFonts = parseEncryption(encryption, archive, packageDocument)

@@ -27,8 +27,8 @@ const parser = new XMLParser({
   // A title such as "1984" or "007" is text.
   parseTagValue: false,
   trimValues: false,
-  // Descriptions often hold HTML that is not well-formed.
-  stopNodes: ["*.description"],
+  // Their `text` is unparsed: a description often holds HTML that is not well-formed, and a list can be long.
+  stopNodes: ["*.description", "*.manifest", "*.spine"],
   // Books use HTML entities without declaring them. Entities that a DOCTYPE declares are never expanded.
   entityDecoder: {
     decode: decodeHTMLStrict,
