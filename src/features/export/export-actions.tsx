@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Button } from "@/components/button"
 import { ProgressBar } from "@/components/progress-bar"
+import { usePalette } from "@/design/palette-context"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useIsPro } from "@/store/entitlement-queries"
 import { ExportAllowance } from "./export-allowance"
@@ -20,21 +21,22 @@ interface ExportActionsProps {
 function ExportProgress({ progress, onCancel }: { progress: number; onCancel: () => void }): ReactNode {
   const { t } = useTranslation()
   const { formatPercent } = useFormatters()
-  // Cancel is not where Export was, so the second tap of a double tap cannot hit it.
+  const palette = usePalette()
   return (
-    <View className="gap-3">
-      <View className="items-center">
+    <View
+      className="gap-1 rounded-3xl border pb-5 pt-1.5"
+      style={{ backgroundColor: palette.surface, borderColor: palette.border }}
+    >
+      <View className="flex-row items-center gap-2 pl-5">
+        <AppText className="shrink" weight="600">
+          {t("export.creating")}
+        </AppText>
+        <AppText className="grow" tone="muted" style={{ fontVariant: ["tabular-nums"] }}>
+          {formatPercent(progress)}
+        </AppText>
         <Button label={t("common.cancel")} variant="text" onPress={onCancel} />
       </View>
-      <View className="min-h-12 justify-center gap-2">
-        <View className="flex-row justify-between gap-3">
-          <AppText className="shrink" variant="small" weight="600">
-            {t("export.creating")}
-          </AppText>
-          <AppText variant="small" tone="muted" style={{ fontVariant: ["tabular-nums"] }}>
-            {formatPercent(progress)}
-          </AppText>
-        </View>
+      <View className="px-5">
         <ProgressBar progress={progress} label={t("export.creating")} />
       </View>
     </View>

@@ -49,9 +49,12 @@ export function ExportResult({ book, record, onClose }: ExportResultProps): Reac
           {t("export.finished.title")}
         </AppText>
         <AppText className="text-center" variant="small" weight="600">
-          {getFileName(record.filePath)} · {formatFileSize(record.sizeBytes).replace(" ", "\u00a0")}
+          {getFileName(record.filePath)}
+          <AppText variant="small" tone="muted" weight="400">
+            {` (${formatFileSize(record.sizeBytes).replace(" ", "\u00a0")})`}
+          </AppText>
         </AppText>
-        <AppText className="max-w-80 text-center" variant="small" tone="muted">
+        <AppText className="max-w-72 text-center" variant="small" tone="muted">
           {t("export.finished.message")}
         </AppText>
       </View>

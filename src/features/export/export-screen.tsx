@@ -1,6 +1,7 @@
 import { Stack, useLocalSearchParams, useRouter } from "expo-router"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { AppText } from "@/components/app-text"
 import { Button } from "@/components/button"
 import { EmptyState } from "@/components/empty-state"
 import { playSelectionHaptic } from "@/components/haptics"
@@ -13,6 +14,7 @@ import type { ReadingMode } from "@/epub/content/content-types"
 import { useBook } from "@/store/book-queries"
 import { useIsPro } from "@/store/entitlement-queries"
 import { useRequirePro } from "../paywall/use-require-pro"
+import { EngineAttribution } from "../settings/engine-attribution"
 import { NotFoundScreen } from "../shell/not-found-screen"
 import { ExportActions } from "./export-actions"
 import { ExportLayout } from "./export-layout"
@@ -23,6 +25,7 @@ import { ModePicker } from "./mode-picker"
 import { useExportTask } from "./use-export-task"
 
 function ExportForm({ book, onClose }: { book: Book; onClose: () => void }): ReactNode {
+  const { t } = useTranslation()
   const requirePro = useRequirePro()
   const [chosenMode, setChosenMode] = useState<ReadingMode>("translation")
   const mode = getEffectiveMode(chosenMode, useIsPro())
@@ -47,6 +50,10 @@ function ExportForm({ book, onClose }: { book: Book; onClose: () => void }): Rea
         isDisabled={state.phase === "running"}
         onSelect={(nextMode) => void selectMode(nextMode)}
       />
+      <AppText className="px-4 text-center" variant="small" tone="muted">
+        {t("export.description")}
+      </AppText>
+      <EngineAttribution />
     </ExportLayout>
   )
 }

@@ -15,6 +15,9 @@ import { PagePreview } from "./page-preview"
 const MODES = ["translation", "bilingual"] as const
 /** Below this window height the previews shrink, so that the labels stay above the fold. */
 const TALL_WINDOW_HEIGHT = 700
+const MIN_DETAIL_WIDTH = 360
+/** In points at the default text size: with larger text, a label no longer fits half of the window. */
+const MIN_SIDE_BY_SIDE_WIDTH = 300
 
 interface ModePickerProps {
   book: Book
@@ -28,9 +31,16 @@ export function ModePicker({ book, selectedMode, isDisabled, onSelect }: ModePic
   const palette = usePalette()
   const isPro = useIsPro()
   const { data: passages = [] } = usePreviewPassages(book.id)
-  const previewHeight = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 120 : 212
+  const { width, height, fontScale } = useWindowDimensions()
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH
+  const previewHeight = height < TALL_WINDOW_HEIGHT || isStacked ? 120 : 240
   return (
-    <View role="radiogroup" aria-label={t("export.mode.label")} className="flex-row gap-3">
+    <View
+      role="radiogroup"
+      aria-label={t("export.mode.label")}
+      className="gap-3"
+      style={{ flexDirection: isStacked ? "column" : "row" }}
+    >
       {MODES.map((mode) => {
         const isSelected = mode === selectedMode
         return (
@@ -40,8 +50,9 @@ export function ModePicker({ book, selectedMode, isDisabled, onSelect }: ModePic
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onSelect(mode)}
-            className="flex-1 rounded-3xl border-2 p-1.5"
+            className="rounded-3xl border-2 p-1.5"
             style={{
+              flex: isStacked ? undefined : 1,
               backgroundColor: isSelected ? palette.selected : palette.surface,
               borderColor: isSelected ? palette.accent : palette.border,
               opacity: isDisabled && !isSelected ? 0.5 : 1,
@@ -52,10 +63,12 @@ export function ModePicker({ book, selectedMode, isDisabled, onSelect }: ModePic
               <AppText weight="600">
                 {t(mode === "bilingual" ? "common.mode.bilingual" : "export.mode.translation")}
               </AppText>
-              <AppText className="grow" variant="small" tone="muted">
-                {t(`export.mode.${mode}Detail`)}
-              </AppText>
-              <View className="mt-1.5 min-h-6 flex-row items-center">
+              {width >= MIN_DETAIL_WIDTH && (
+                <AppText variant="small" tone="muted">
+                  {t(`export.mode.${mode}Detail`)}
+                </AppText>
+              )}
+              <View className="mt-auto min-h-8 flex-row items-end">
                 {mode === "bilingual" && !isPro ? (
                   <Badge label={t("common.pro")} icon="lock" tone="accent" />
                 ) : (
