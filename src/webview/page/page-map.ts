@@ -117,9 +117,10 @@ export class PageMap {
 
   private findCharacterPage(passage: Element, textOffset: number): number | null {
     for (let offset = textOffset; offset < textOffset + MAX_COLLAPSED_LENGTH; offset++) {
-      // After a hyphenated break, the first rectangle is the hyphen on the previous line.
+      // After a hyphenated break, the first rectangle is the hyphen on the previous line. Before any break, WebKit adds
+      // a caret-wide rectangle on the next line.
       const rects = [...createTextRange(passage, offset, offset + 1).getClientRects()]
-      const rect = rects.findLast(({ width }) => width > 0)
+      const rect = rects.findLast(({ width }) => width > 1)
       if (rect) return this.convertToSpan(rect, this.view.element.getBoundingClientRect())?.firstPage ?? null
     }
     return null
