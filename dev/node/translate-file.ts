@@ -16,7 +16,9 @@ import type { TranslationEngine } from "@/services/translation-engine"
 import { openNodeConnection } from "./node-database"
 import { createNodeServices } from "./node-services"
 
-export interface TranslateOptions {
+export type StepName = "import" | "translate" | "export"
+
+interface TranslateOptions {
   bookPath: string
   targetLang: string
   /** Overrides the detected language. */
@@ -24,28 +26,31 @@ export interface TranslateOptions {
   modes: ReadingMode[]
   outputDirectory: string
   engine: TranslationEngine
+  /** Receives null between the steps. */
+  onStepChange?: (step: StepName | null) => void
 }
 
-export interface TranslateReport {
+interface TranslateReport {
   /** "rejected" when the import fails. */
   status: BookStatus | "rejected"
   errorCode: string | null
   sourceLang: string | null
   segmentCount: number
   errorCount: number
-  durationMs: { import: number; translate: number; export: number }
+  durationMs: Record<StepName, number>
 }
 
 /** Fills `report` as the steps finish. */
 async function runSteps(runtime: Runtime, options: TranslateOptions, report: TranslateReport): Promise<void> {
   const { bookPath, targetLang, sourceLang, modes, outputDirectory } = options
 
-  async function measureStep<Result>(
-    name: keyof typeof report.durationMs,
-    step: () => Promise<Result>,
-  ): Promise<Result> {
+  async function measureStep<Result>(name: StepName, step: () => Promise<Result>): Promise<Result> {
     const startMs = performance.now()
-    return step().finally(() => (report.durationMs[name] += Math.round(performance.now() - startMs)))
+    options.onStepChange?.(name)
+    return step().finally(() => {
+      options.onStepChange?.(null)
+      report.durationMs[name] += Math.round(performance.now() - startMs)
+    })
   }
 
   const { size: sizeBytes } = await fs.stat(bookPath)
