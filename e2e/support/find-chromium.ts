@@ -3,7 +3,12 @@ import { delimiter, join } from "node:path"
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"]
 
-export const CHROMIUM_ARGUMENTS = ["--disable-background-networking", "--disable-component-update", "--disable-quic"]
+export const CHROMIUM_ARGUMENTS = [
+  "--disable-gpu",
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-quic",
+]
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(delimiter)
