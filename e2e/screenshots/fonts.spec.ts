@@ -16,6 +16,7 @@ defineScenes("font downloads and storage", async (app, capture) => {
 
   await page.route("**/fonts/alegreya-*.zip", (route) => route.fulfill({ body: "not a font package" }))
   await page.route("**/fonts/besley-*.zip", () => undefined)
+  await app.setPreferences({ theme: "auto" })
   await openBook(app, { isPro: true })
   await openFontList(page)
   await page.getByRole("radio", { name: /^Alegreya,/ }).click()
@@ -26,6 +27,6 @@ defineScenes("font downloads and storage", async (app, capture) => {
   await downloadDomine(page)
   await closeFontList(page)
   await app.openRoute("/fonts")
-  await page.getByText("In use").waitFor()
+  await page.getByRole("button", { name: "Delete Domine" }).waitFor()
   await capture("fonts-storage", { isMain: true })
 })

@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list"
-import type { TFunction } from "i18next"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -8,31 +7,10 @@ import { AppText } from "@/components/app-text"
 import { EmptyState } from "@/components/empty-state"
 import { LoadError } from "@/components/load-error"
 import { SearchField } from "@/components/search-field"
-import type { Font } from "@/domain/fonts/font-catalog"
-import { groupFontsByScript } from "@/domain/fonts/font-sections"
+import { createListItems, type ListItem } from "./font-list-items"
 import { FontRow, SystemFontRow } from "./font-row"
 import { useEffectiveFont, useFonts } from "./use-fonts"
 import { useSelectFont } from "./use-select-font"
-
-type ListItem =
-  | { type: "system"; key: string }
-  | { type: "header"; key: string; title: string }
-  | { type: "font"; key: string; font: Font }
-
-/** A font matches by its name, its category and its scripts, in the interface language. */
-function createListItems(fonts: Font[], languages: string[], query: string, t: TFunction): ListItem[] {
-  const terms = query.toLowerCase().split(/\s+/)
-  const matchesQuery = (labels: string[]): boolean =>
-    terms.every((term) => labels.join(" ").toLowerCase().includes(term))
-  const matchingFonts = fonts.filter(({ family, category, scripts }) =>
-    matchesQuery([family, t(`fonts.category.${category}`), ...scripts.map((script) => t(`fonts.script.${script}`))]),
-  )
-  const items = groupFontsByScript(matchingFonts, languages).flatMap((section): ListItem[] => [
-    { type: "header", key: `header:${section.script}`, title: t(`fonts.script.${section.script}`) },
-    ...section.fonts.map((font): ListItem => ({ type: "font", key: font.id, font })),
-  ])
-  return matchesQuery([t("fonts.system")]) ? [{ type: "system", key: "system" }, ...items] : items
-}
 
 interface FontListProps {
   /** The book's language tags, most important first. Fonts for their scripts are listed first. */

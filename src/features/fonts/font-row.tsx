@@ -88,7 +88,7 @@ export function FontRow({ font, isSelected, onSelect }: FontRowProps): ReactNode
     }
     if (font.state === "downloaded") return { text: t("fonts.downloaded") }
     if (download?.state === "failed") {
-      const accessory = <Badge icon="refresh" tone="danger" label={t("common.retry")} />
+      const accessory = <Badge icon="refresh" tone="danger" label={t("fonts.retry")} />
       return { text: t(`fonts.failed.${download.errorCode}`), accessory, accessoryLabel: t("common.retry") }
     }
     return { text: size, accessory: <Icon name="file-download" tone="accent" />, accessoryLabel: t("fonts.download") }

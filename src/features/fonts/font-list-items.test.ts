@@ -1,0 +1,29 @@
+import { createTestContext } from "@dev/testing/test-context"
+import { createInstance } from "i18next"
+import { listFonts } from "@/domain/fonts/font-catalog"
+import fontsText from "@/i18n/locales/en/fonts.json"
+import { createListItems } from "./font-list-items"
+
+async function searchFonts(query: string) {
+  const t = await createInstance().init({ lng: "en", resources: { en: { translation: { fonts: fontsText } } } })
+  return createListItems(await listFonts(await createTestContext()), ["en"], query, t).map((item) => item.key)
+}
+
+test("starts with the system font and the default font when the query is empty", async () => {
+  expect((await searchFonts("")).slice(0, 3)).toEqual(["system", "header:latin", "literata"])
+})
+
+test("finds a family by the words of its name, in any case and order", async () => {
+  expect(await searchFonts(" JP serif ")).toEqual(["header:japanese", "noto-serif-jp"])
+})
+
+test("finds families by script", async () => {
+  expect(await searchFonts("hebrew")).toEqual(expect.arrayContaining(["assistant", "heebo"]))
+})
+
+test("finds no sans-serif family for the query serif", async () => {
+  const keys = await searchFonts("serif")
+
+  expect(keys).toContain("lora")
+  expect(keys).not.toContain("inter")
+})
