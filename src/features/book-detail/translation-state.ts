@@ -1,5 +1,6 @@
 import type { Book } from "@/db/book-repository"
 import { isExportable } from "@/domain/export/export-records"
+import { getPrimaryLanguage } from "@/epub/language"
 import type { LanguagePairStatus } from "@/services/translation-engine"
 import { canReadBook } from "../library/book-rules"
 
@@ -18,10 +19,6 @@ export type BookAction =
   | "read"
   | "export"
 
-function getPrimarySubtag(tag: string): string {
-  return tag.split("-")[0] ?? tag
-}
-
 export function findPairProblem(
   { sourceLang, targetLang }: Pick<Book, "sourceLang" | "targetLang">,
   pairStatus: LanguagePairStatus | undefined,
@@ -29,7 +26,7 @@ export function findPairProblem(
   if (sourceLang === "und") return "unknownSource"
   if (sourceLang === targetLang) return "sameLanguage"
   if (pairStatus !== "unsupported") return null
-  return getPrimarySubtag(sourceLang) === getPrimarySubtag(targetLang) ? "sameLanguage" : "unsupportedPair"
+  return getPrimaryLanguage(sourceLang) === getPrimaryLanguage(targetLang) ? "sameLanguage" : "unsupportedPair"
 }
 
 /** The first action is the screen's filled button. */

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next"
 import type { Book } from "@/db/book-repository"
 import { importBook } from "@/domain/library/import-book"
-import { findDuplicateBook, hasLowStorage } from "@/domain/library/import-checks"
+import { findDuplicateBook, hasLowStorage, REQUIRED_STORAGE_FACTOR } from "@/domain/library/import-checks"
 import { ImportError } from "@/domain/library/import-error"
 import type { Runtime } from "@/domain/runtime"
 import { resolveDefaultTargetLang } from "@/domain/translation/default-language"
@@ -46,7 +46,7 @@ async function confirmLowStorage(
   document: PickedDocument,
 ): Promise<boolean> {
   if (!(await hasLowStorage(runtime, document))) return true
-  const size = formatFileSize(document.sizeBytes * 2)
+  const size = formatFileSize(document.sizeBytes * REQUIRED_STORAGE_FACTOR)
   const choice = await runtime.alerts.showAlert({
     title: t("library.import.lowStorage.title"),
     message: t("library.import.lowStorage.message", { name: document.name, size }),

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next"
 import type { ImportError } from "@/domain/library/import-error"
 import { ARCHIVE_LIMITS } from "@/epub/archive/limits"
+import { MAX_ELEMENT_DEPTH } from "@/epub/content/tree-builder"
 import type { LimitName } from "@/epub/epub-error"
 
 /** In the unit that each message names. */
@@ -9,7 +10,7 @@ const DISPLAYED_LIMITS: Record<LimitName, number> = {
   uncompressed_size: ARCHIVE_LIMITS.uncompressed_size / 1024 ** 3,
   entry_count: ARCHIVE_LIMITS.entry_count,
   document_size: ARCHIVE_LIMITS.document_size / 1024 ** 2,
-  element_depth: 256,
+  element_depth: MAX_ELEMENT_DEPTH,
 }
 
 export interface ImportFailure {
