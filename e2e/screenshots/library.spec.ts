@@ -60,6 +60,19 @@ defineScenes("library loading", async (app, capture) => {
     events.emit({ type: "libraryChanged" })
   })
   await capture("library-error")
+
+  await page.addInitScript(() => {
+    Object.defineProperty(window, "twinleaf", {
+      configurable: true,
+      set(api) {
+        api.runtime.database.getRows = () => new Promise(() => undefined)
+        Object.defineProperty(window, "twinleaf", { value: api, writable: true })
+      },
+    })
+  })
+  await page.reload()
+  await page.getByRole("progressbar", { name: "Loading your library" }).waitFor()
+  await capture("library-loading")
 })
 
 defineScenes("import", async (app, capture) => {

@@ -30,8 +30,8 @@ const KEEP_SCROLL_OFFSET = { disabled: true }
 interface BookSectionsProps {
   book: Book
   /** Scrolls with the sections. */
-  hero?: ReactNode
-  onScroll?: (offset: number) => void
+  hero: ReactNode
+  onScroll: (offset: number) => void
 }
 
 /** The chapters come last, because a book can have hundreds. */
@@ -49,7 +49,7 @@ export function BookSections({ book, hero, onScroll }: BookSectionsProps): React
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={{ paddingBottom: insets.bottom + 32 }}
       keyboardShouldPersistTaps="handled"
-      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
+      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
       ListHeaderComponent={
         <>
           {hero}

@@ -28,7 +28,7 @@ export function BookCard({ book, width, listActions }: BookCardProps): ReactNode
       actions={listActions(book)}
       style={styles.card}
       pressedStyle={styles.pressed}
-      overflowPosition={{ top: CELL_PADDING + width * COVER_ASPECT_RATIO - 2, right: -CELL_PADDING }}
+      overflowPosition={{ top: CELL_PADDING + width * COVER_ASPECT_RATIO + 20, right: -CELL_PADDING }}
       onPress={() => openBook(book)}
     >
       <LibraryCover book={book} width={width} />
@@ -52,6 +52,6 @@ export function BookCard({ book, width, listActions }: BookCardProps): ReactNode
 const styles = StyleSheet.create({
   card: { padding: CELL_PADDING, paddingBottom: 16 },
   pressed: { opacity: 0.7 },
-  title: { marginTop: 8, marginRight: 24, textAlign: "left" },
-  languagePair: { minHeight: 20, marginBottom: 6 },
+  title: { marginTop: 8, textAlign: "left" },
+  languagePair: { minHeight: 20, marginBottom: 6, marginRight: 26, fontSize: 13 },
 })
