@@ -20,6 +20,8 @@ export interface PassageHighlight {
   side?: PassageSide
   /** The nth occurrence of `text`, as written, in that side. Omitted for the whole text. */
   match?: { text: string; occurrenceIndex: number }
+  /** The character to turn to, on the scale of `PassagePosition`. Omitted for the start of the highlight. */
+  characterOffset?: number
 }
 
 export interface PageTarget extends PassagePosition {

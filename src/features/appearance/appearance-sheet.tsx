@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { IconButton } from "@/components/icon-button"
 import { Sheet } from "@/components/sheet"
-import { waitForSheetDismissal } from "@/components/sheet-presentation"
 import { usePalette } from "@/design/palette-context"
 import type { ProFeature } from "@/domain/entitlement/pro-rules"
 import { FONT_SIZE_RANGE, LINE_SPACING_RANGE, MARGIN_RANGE } from "@/domain/preferences"
@@ -11,6 +10,7 @@ import { FontChips } from "@/features/fonts/font-chips"
 import { FontList } from "@/features/fonts/font-list"
 import { useRequirePro } from "@/features/paywall/use-require-pro"
 import { PreferenceSlider } from "./preference-slider"
+import { PreviewPanel } from "./preview-panel"
 import { ThemeSwatches } from "./theme-swatches"
 
 interface AppearanceSheetProps {
@@ -30,7 +30,6 @@ export function AppearanceSheet({ isOpen, onOpen, onClose, languages }: Appearan
 
   async function showPaywall(feature: ProFeature): Promise<boolean> {
     onClose()
-    await waitForSheetDismissal()
     const isPro = await requirePro(feature)
     onOpen()
     return isPro
@@ -43,7 +42,7 @@ export function AppearanceSheet({ isOpen, onOpen, onClose, languages }: Appearan
 
   return (
     <>
-      <Sheet isOpen={isOpen && !isFontListShown} onClose={onClose} title={t("reader.appearance.title")} size="half">
+      <PreviewPanel isOpen={isOpen && !isFontListShown} onClose={onClose} title={t("reader.appearance.title")}>
         <ThemeSwatches onRequirePro={() => showPaywall("auto_theme")} />
         <View className="rounded-xl" style={{ backgroundColor: palette.surface }}>
           <PreferenceSlider name="fontSize" icon="format-size" range={FONT_SIZE_RANGE} />
@@ -51,7 +50,7 @@ export function AppearanceSheet({ isOpen, onOpen, onClose, languages }: Appearan
           <PreferenceSlider name="marginPt" icon="width-normal" range={MARGIN_RANGE} />
         </View>
         <FontChips onShowAll={() => setIsFontListShown(true)} />
-      </Sheet>
+      </PreviewPanel>
       <Sheet
         isOpen={isOpen && isFontListShown}
         onClose={closeFontList}

@@ -1,7 +1,6 @@
-import { LinearGradient } from "expo-linear-gradient"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Icon } from "@/components/icon"
 import { Touchable } from "@/components/touchable"
@@ -26,11 +25,11 @@ interface ThemeSwatchProps {
 function ThemeSwatch({ theme, isSelected, isLocked, onPress }: ThemeSwatchProps): ReactNode {
   const { t } = useTranslation()
   const palette = usePalette()
-  const { page, text } = READER_THEMES[theme === "auto" ? "light" : theme]
+  const { page, text } = theme === "auto" ? { page: palette.surface, text: palette.text } : READER_THEMES[theme]
   const label = t(`reader.appearance.themes.${theme}`)
   return (
     <Touchable
-      className="min-h-12 flex-1 flex-row items-center justify-center gap-0.5 overflow-hidden rounded-xl border-2 px-0.5"
+      className="min-h-12 flex-1 flex-row items-center justify-center gap-1 rounded-xl border-2 px-0.5"
       style={{ backgroundColor: page, borderColor: isSelected ? palette.accent : palette.border }}
       pressedStyle={{ opacity: 0.7 }}
       role="radio"
@@ -38,16 +37,7 @@ function ThemeSwatch({ theme, isSelected, isLocked, onPress }: ThemeSwatchProps)
       aria-label={isLocked ? `${label}, ${t("common.pro")}` : label}
       onPress={onPress}
     >
-      {theme === "auto" && (
-        <LinearGradient
-          style={StyleSheet.absoluteFill}
-          colors={[page, page, READER_THEMES.dark.page, READER_THEMES.dark.page]}
-          locations={[0, 0.8, 0.81, 1]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-        />
-      )}
-      {isLocked && <Icon name="lock" size={13} color={text} />}
+      {theme === "auto" && <Icon name={isLocked ? "lock" : "contrast"} size={14} color={text} />}
       <AppText
         className="shrink"
         variant="small"

@@ -24,9 +24,10 @@ interface ContentsRowProps {
   entry: NavigationEntry
   progress: number | undefined
   isCurrent: boolean
+  hasChildren: boolean
 }
 
-function ContentsRow({ entry, progress, isCurrent }: ContentsRowProps): ReactNode {
+function ContentsRow({ entry, progress, isCurrent, hasChildren }: ContentsRowProps): ReactNode {
   const palette = usePalette()
   const session = useReaderSession()
   const { formatPercent } = useFormatters()
@@ -52,7 +53,7 @@ function ContentsRow({ entry, progress, isCurrent }: ContentsRowProps): ReactNod
       <View className="flex-1" style={{ paddingStart: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
         <AppText
           tone={isCurrent ? "accent" : "text"}
-          weight={isCurrent || depth === 0 ? "600" : "400"}
+          weight={isCurrent || hasChildren ? "600" : "400"}
           numberOfLines={2}
         >
           {title}
@@ -89,7 +90,12 @@ function ContentsList(): ReactNode {
       contentContainerStyle={{ paddingTop: 4, paddingBottom: 32 }}
       nestedScrollEnabled
       renderItem={({ item, index }) => (
-        <ContentsRow entry={item} progress={progressByOrder.get(index)} isCurrent={index === currentOrder} />
+        <ContentsRow
+          entry={item}
+          progress={progressByOrder.get(index)}
+          isCurrent={index === currentOrder}
+          hasChildren={(entries[index + 1]?.depth ?? 0) > item.depth}
+        />
       )}
     />
   )

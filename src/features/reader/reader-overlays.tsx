@@ -20,7 +20,7 @@ function ReaderStatusBar(): ReactNode {
   return useIsFocused() && <StatusBar style={isDark ? "light" : "dark"} hidden={isReading || isCompact} animated />
 }
 
-/** Android's back action closes the pills or the last page before the reader. A sheet handles the action itself. */
+/** Android's back action closes what covers the text before it closes the reader. A modal sheet handles it itself. */
 function useBackAction(): void {
   const { store } = useReaderSession()
   useFocusEffect(() => {

@@ -1,4 +1,5 @@
 import { useState } from "react"
+import { useWindowDimensions } from "react-native"
 import { type EdgeInsets, useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 import { COMPACT_HEIGHT } from "@/design/layout"
 
@@ -27,7 +28,7 @@ function useLargestTopInset(): number {
 
 export function useReaderLayout(): ReaderLayout {
   const { left, right, bottom } = useSafeAreaInsets()
-  const { width, height } = useSafeAreaFrame()
+  const { width, height } = useWindowDimensions()
   const top = useLargestTopInset()
   const isCompact = height < COMPACT_HEIGHT
   const sideInset = width < 420 ? 12 : 20

@@ -191,6 +191,12 @@
     background: white !important;
   }
 
+  /* A table ignores its maximum width when it, or a column, has a larger one. */
+  table,
+  col {
+    width: auto !important;
+  }
+
   table {
     border-collapse: collapse;
     font-size: 0.9rem !important;

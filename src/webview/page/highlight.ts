@@ -17,12 +17,14 @@ function findMatchRange(element: Element, match: PassageHighlight["match"]): Ran
     : createTextRange(element, 0, getTextLength(element))
 }
 
-/** Paints `highlight` without changing the DOM, and returns the anchor of its start. */
-export function paintHighlight(view: PartView, { segmentOrder, side, match }: PassageHighlight): Anchor {
+/** Paints `highlight` without changing the DOM, and returns the anchor to turn to. */
+export function paintHighlight(view: PartView, highlight: PassageHighlight): Anchor {
+  const { segmentOrder, side, match, characterOffset } = highlight
   const passage = view.passages.get(segmentOrder)
   if (!passage) return { segmentOrder, characterOffset: 0 }
   const range = findMatchRange((side && findSide(passage, side)) ?? passage, match)
   CSS.highlights.set(HIGHLIGHT_NAME, new Highlight(range))
+  if (characterOffset) return { segmentOrder, characterOffset }
   // At least 1, because offset 0 of a part's first passage denotes its first page.
   const textOffset = Math.max(1, getTextOffset(passage, range.startContainer, range.startOffset))
   return { segmentOrder, characterOffset: convertToCharacterOffset(passage, textOffset) }

@@ -1,5 +1,5 @@
 import { postToHost } from "./host-channel"
-import { getSegmentOrder, getTextOffset } from "./passage-text"
+import { getSegmentOrder, getTextOffset, SIDE_SELECTOR } from "./passage-text"
 
 const NOTE_MARKER_PATTERN = /^[[(（〔]?(\d{1,4}|[*†‡§]{1,3}|[a-z]|[注註]\s?\d*)[\])）〕]?$/i
 
@@ -10,13 +10,13 @@ export function findControl(event: Event): Element | undefined {
     .find((target): target is Element => target instanceof Element && target.matches("a[*|href], .twinleaf-retry"))
 }
 
-function isNoteReference(link: Element): boolean {
+export function isNoteReference(link: Element): boolean {
   const semantics = `${link.getAttribute("epub:type")} ${link.getAttribute("role")}`
   if (semantics.includes("noteref")) return true
   if (semantics.includes("backlink")) return false
 
   // EPUB 2 has no semantics. A marker that opens its passage is the note's own link back to the text.
-  const side = link.closest(".twinleaf-original, .twinleaf-translation")
+  const side = link.closest(SIDE_SELECTOR)
   if (!side || side.textContent.slice(0, getTextOffset(side, link, 0)).trim() === "") return false
   return Boolean(link.closest("sup") ?? link.querySelector("sup")) || NOTE_MARKER_PATTERN.test(link.textContent.trim())
 }

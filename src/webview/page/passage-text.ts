@@ -1,5 +1,7 @@
 import type { PassageSide } from "../protocol"
 
+export const SIDE_SELECTOR = ".twinleaf-original, .twinleaf-translation"
+
 export function findSide(passage: Element, side: PassageSide): Element | null {
   return passage.querySelector(`.twinleaf-${side}`)
 }

@@ -88,8 +88,8 @@ export function ProgressScrubber({ width }: { width: number }): ReactNode {
               style={{ [startSide]: 0, width: progress * width, backgroundColor: palette.selected }}
             />
             <View
-              className="absolute inset-y-0 w-0.5"
-              style={{ [startSide]: currentProgress * width - 1, backgroundColor: palette.accent, opacity: 0.5 }}
+              className="absolute inset-y-0 w-0.5 border-y-8"
+              style={{ [startSide]: currentProgress * width - 1, borderColor: palette.accent }}
             />
             <AppText className="flex-1" weight="600" numberOfLines={1} maxFontSizeMultiplier={1.3} selectable={false}>
               {t("reader.progress", { percent: formatPercent(progress) })}

@@ -101,8 +101,8 @@ export function ReaderChrome(): ReactNode {
         collapsable={false}
         style={{ position: "absolute", bottom, left, right, gap: 10, pointerEvents: "box-none" }}
       >
-        {areActionsVisible && <ActionColumn />}
         <ReturnButton />
+        {areActionsVisible && <ActionColumn />}
         <BottomSlot />
         {isVisible && <BottomControls />}
       </View>

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/touchable"
 import { useReaderSession, useReaderState } from "../reader-context"
 import { PRESSED_CONTROL_STYLE, useControlStyle } from "./round-button"
 
-/** After this many turns the user is reading on, and the button shows only with the controls. */
+/** After this many turns the user is reading on, and the button shows only with the action pills. */
 const MAX_VISIBLE_TURN_COUNT = 3
 
 export function ReturnButton(): ReactNode {
@@ -14,7 +14,7 @@ export function ReturnButton(): ReactNode {
   const session = useReaderSession()
   const controlStyle = useControlStyle()
   const location = useReaderState(({ overlay, turnCountSinceJump, returnLocation }) =>
-    overlay === "controls" || (overlay === "none" && turnCountSinceJump < MAX_VISIBLE_TURN_COUNT)
+    overlay === "actions" || (["none", "controls"].includes(overlay) && turnCountSinceJump < MAX_VISIBLE_TURN_COUNT)
       ? returnLocation
       : null,
   )
@@ -22,7 +22,7 @@ export function ReturnButton(): ReactNode {
 
   return (
     <Touchable
-      className="flex-row items-center gap-1.5 self-start pl-3 pr-4"
+      className="flex-row items-center gap-1.5 self-end pl-3 pr-4"
       style={controlStyle}
       pressedStyle={PRESSED_CONTROL_STYLE}
       onPress={() => session.returnFromJump(location)}
