@@ -41,8 +41,9 @@ CREATE TABLE chapters (
   text_length INTEGER NOT NULL,
   UNIQUE (book_id, spine_index)
 );
-CREATE INDEX unfinished_chapters ON chapters (book_id, spine_index)
-  WHERE translated_count + error_count < segment_count;
+-- SQLite matches this condition only with the column on the left, and without UNIQUE it sorts the joined segments.
+CREATE UNIQUE INDEX unfinished_chapters ON chapters (book_id, spine_index)
+  WHERE segment_count > translated_count + error_count;
 
 CREATE TABLE chapter_parts (
   chapter_id TEXT NOT NULL REFERENCES chapters ON DELETE CASCADE,
