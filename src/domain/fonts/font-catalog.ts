@@ -13,7 +13,7 @@ export const SYSTEM_FONT_ID = "system"
 export const BUNDLED_FONTS = bundledFonts as readonly FontCatalogEntry[]
 export const DOWNLOADABLE_FONTS = downloadableFonts as readonly FontCatalogEntry[]
 
-export type FontState = "not_downloaded" | "downloading" | "downloaded" | "failed"
+type FontState = "not_downloaded" | "downloading" | "downloaded" | "failed"
 
 export interface Font extends FontCatalogEntry {
   /** Null for a bundled font, and when the build has no font host. */
@@ -28,7 +28,7 @@ export function getFontDirectory(entry: FontCatalogEntry): string {
   return `${FONTS_DIRECTORY}/${getVersionedName(entry)}`
 }
 
-export function getRemoteUrl(entry: FontCatalogEntry, fontBaseUrl: string | null): string | null {
+function getRemoteUrl(entry: FontCatalogEntry, fontBaseUrl: string | null): string | null {
   return fontBaseUrl === null ? null : `${fontBaseUrl}/${getPackageFileName(entry)}`
 }
 

@@ -1,6 +1,6 @@
 import type { FontScript } from "./font-scripts"
 
-export type FontCategory = "serif" | "sans-serif" | "monospace"
+type FontCategory = "serif" | "sans-serif" | "monospace"
 
 /** One row of font-catalog.json or bundled-fonts.generated.json, which `npm run fonts:build` writes. */
 export interface FontCatalogEntry {
