@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useState } from "react"
 import { I18nextProvider } from "react-i18next"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { LoadError } from "@/components/load-error"
-import { usePalette } from "@/design/palette-context"
+import { PaletteProvider, useSystemPalette } from "@/design/palette-context"
 import { ApplicationProvider } from "@/features/shell/application-provider"
 import { type Application, startApplication } from "@/features/shell/start-application"
 import { i18n } from "@/i18n/i18n"
@@ -22,7 +22,7 @@ interface RootProps {
 }
 
 export function Root({ createServices, children }: RootProps): ReactNode {
-  const palette = usePalette()
+  const palette = useSystemPalette()
   const [application, setApplication] = useState<Application | "starting" | "failed">("starting")
 
   useEffect(() => {
@@ -37,17 +37,19 @@ export function Root({ createServices, children }: RootProps): ReactNode {
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
-      {application === "failed" && (
-        <I18nextProvider i18n={i18n}>
-          <LoadError onRetry={() => setApplication("starting")} />
-        </I18nextProvider>
-      )}
-      {typeof application === "object" && (
-        <ApplicationProvider application={application}>
-          <ExpoRoot context={routeContext} />
-          {children}
-        </ApplicationProvider>
-      )}
+      <PaletteProvider palette={palette}>
+        {application === "failed" && (
+          <I18nextProvider i18n={i18n}>
+            <LoadError onRetry={() => setApplication("starting")} />
+          </I18nextProvider>
+        )}
+        {typeof application === "object" && (
+          <ApplicationProvider application={application}>
+            <ExpoRoot context={routeContext} />
+            {children}
+          </ApplicationProvider>
+        )}
+      </PaletteProvider>
     </GestureHandlerRootView>
   )
 }

@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use } from "react"
 import { useColorScheme } from "react-native"
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palettes"
 
-const PaletteContext = createContext<Palette | null>(null)
+const PaletteContext = createContext<Palette>(LIGHT_PALETTE)
 
 /** Recolours every shared component below it, as the reader does with its theme. */
 export function PaletteProvider({ palette, children }: { palette: Palette; children: ReactNode }): ReactNode {
@@ -10,6 +10,10 @@ export function PaletteProvider({ palette, children }: { palette: Palette; child
 }
 
 export function usePalette(): Palette {
-  const systemPalette = useColorScheme() === "dark" ? DARK_PALETTE : LIGHT_PALETTE
-  return use(PaletteContext) ?? systemPalette
+  return use(PaletteContext)
+}
+
+/** For the root component alone, so that the app holds one subscription to the system's appearance. */
+export function useSystemPalette(): Palette {
+  return useColorScheme() === "dark" ? DARK_PALETTE : LIGHT_PALETTE
 }
