@@ -27,7 +27,7 @@ export interface TagToken {
  * Content that is copied into the translation unchanged.
  * - `literal`: read as a word of the sentence (code, a formula, a URL).
  * - `marker`: attached to the sentence (a note reference, an index).
- * - `anchor`: a link target or a page number.
+ * - `anchor`: a link target, or a page, line or verse number.
  */
 export interface AtomicToken {
   type: "literal" | "marker" | "anchor" | "image" | "break" | "spacer"

@@ -7,7 +7,7 @@ import { isUrl } from "./text-literals"
 const MAX_MARKER_TEXT_LENGTH = 16
 const NOTE_REFERENCE_PATTERN = /noteref|backlink/
 const PAGE_NUMBER_PATTERN = /pagebreak|page-?num|page-?no\b/i
-const NUMBERING_PATTERN = /num|verse|line/i
+const LINE_NUMBER_PATTERN = /\bl(?:ine)?-?n(?:um|o)|\bv(?:erse)?-?n(?:um|o)|\bverse\b/i
 // The raised endings of ordinals and abbreviations (1er, Mme, 2nd, 1o) are part of their word.
 const RAISED_ENDING_PATTERN = /^(?:[deorst]|\p{L}{2,})$/u
 const TRANSPARENT_NAMES = createNameSet("a abbr bdi bdo rb ruby span time")
@@ -46,8 +46,7 @@ function wrapsLiteral({ children }: ContentElement): boolean {
 
 function isMarker(element: ContentElement, text: string, semantics: string): boolean {
   if (NOTE_REFERENCE_PATTERN.test(semantics)) return countLetters(text) <= 3
-  if (!hasLetter(text))
-    return isRaised(element) || isLink(element) || (text !== "" && NUMBERING_PATTERN.test(semantics))
+  if (!hasLetter(text)) return isRaised(element) || isLink(element)
   if (countLetters(text) > 2) return false
   if (containsElement(element, isLink)) return containsElement(element, isRaised) || /^[[(].*[\])]$/.test(text)
   return isRaised(element) && (element.name === "sub" || !RAISED_ENDING_PATTERN.test(text))
@@ -63,7 +62,8 @@ export function classifyAtomicElement(element: ContentElement, elementText: stri
   if (text.length > MAX_MARKER_TEXT_LENGTH) return null
   if (text === "" && containsElement(element, isImage)) return "image"
   const semantics = `${attributes["epub:type"] ?? ""} ${attributes.role ?? ""} ${attributes.class ?? ""}`
-  if (PAGE_NUMBER_PATTERN.test(semantics) && !containsElement(element, isLink)) return "anchor"
+  const isNumbering = PAGE_NUMBER_PATTERN.test(semantics) || (LINE_NUMBER_PATTERN.test(semantics) && /^\d+$/.test(text))
+  if (isNumbering && !containsElement(element, isLink)) return "anchor"
   if (isMarker(element, text, semantics)) return "marker"
   return elementText === "" && (attributes.class !== undefined || attributes.style !== undefined) ? "spacer" : null
 }

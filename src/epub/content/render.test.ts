@@ -74,6 +74,11 @@ describe("a bilingual export", () => {
     expect(html).toMatch(/^<ol><li><a href="a"><span[^>]*>Un<\/span> <span[^>]*>One<\/span><\/a><\/li><\/ol>$/)
   })
 
+  test("gives each language its own copy of a styled element around the run", async () => {
+    const { html } = await translateBody('<p><i class="direction">Il sort.</i></p>', { mode })
+    expect(html.match(/<i class="direction">Il sort.<\/i>/g)).toHaveLength(2)
+  })
+
   test("repeats an image only if it is inside the sentence", async () => {
     const { html } = await translateBody('<p><img src="alone.png"/>un <img src="inline.png"/> deux</p>', { mode })
     expect(listAttributeValues(html, "src")).toEqual(["alone.png", "inline.png", "inline.png"])

@@ -1,10 +1,12 @@
 import { type ContentElement, type ContentNode, getText, hasName, isBlock, isWhitespace } from "./content-tree"
 import { createNameSet, isUntranslatable } from "./element-names"
-import { classifyAtomicElement, isEmptyAnchor } from "./inline-elements"
+import { classifyAtomicElement, isEmptyAnchor, isTransparent } from "./inline-elements"
 import { MAX_CHUNK_LENGTH } from "./sentence-chunks"
 
 const SENTENCE_END_PATTERN = /[.!?…。．！？؟।॥][\s"'”’»」』)）\]]*$/
 const SENTENCE_END_SEARCH_LENGTH = 12
+// Lines that go on for longer without a sentence terminator are a list, not a sentence.
+const MAX_SENTENCE_LENGTH = 8000
 // A quotation is absent because its generated quotation marks would enclose both languages.
 const WRAPPER_NAMES = createNameSet("a b cite del dfn em i ins mark s small span strong u")
 
@@ -33,13 +35,15 @@ export function isRunPadding(node: ContentNode | undefined): boolean {
 
 function findRunEndingBreak(nodes: ContentNode[], start: number, end: number): number {
   let previous: ContentNode = ""
+  let textLength = 0
   for (let index = start; index < end; index++) {
     const node = nodes[index] ?? ""
     if (hasName(node, "br")) {
       const tail = getText(previous).trimEnd().slice(-SENTENCE_END_SEARCH_LENGTH)
-      if (hasName(previous, "br") || SENTENCE_END_PATTERN.test(tail)) return index
+      if (hasName(previous, "br") || textLength > MAX_SENTENCE_LENGTH || SENTENCE_END_PATTERN.test(tail)) return index
     }
     if (!isWhitespace(node)) previous = node
+    textLength += getText(node).length
   }
   return end
 }
@@ -51,12 +55,17 @@ export function findRunEnd(nodes: ContentNode[], start: number, sequence: Inline
   return end
 }
 
-/** Whether an element that spans a whole run can act as its container, so that the segment needs no markup for it. */
-export function isRunWrapper(node: ContentNode | undefined): node is ContentElement {
-  return (
-    typeof node === "object" &&
-    WRAPPER_NAMES.has(node.name) &&
-    !isUntranslatable(node) &&
-    classifyAtomicElement(node, getText(node)) === null
-  )
+/**
+ * Whether an element that spans a whole run acts as its container, so that the segment needs no markup for it.
+ * An element that the book may style with a box or generated content is repeated around each language instead.
+ */
+export function isRunWrapper(node: ContentNode, parent: ContentElement): node is ContentElement {
+  if (typeof node === "string" || !WRAPPER_NAMES.has(node.name) || isUntranslatable(node)) return false
+  const text = getText(node)
+  if (classifyAtomicElement(node, text) !== null) return false
+  const { class: className, style, "epub:type": semantics } = node.attributes
+  const isUnstyled = (className ?? style ?? semantics) === undefined || (semantics === undefined && isTransparent(node))
+  // A navigation list item allows only one label element.
+  const isLabel = parent.name === "li" && (node.name === "a" || node.name === "span")
+  return isUnstyled || isLabel || text.length > MAX_CHUNK_LENGTH
 }

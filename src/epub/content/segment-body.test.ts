@@ -29,6 +29,10 @@ describe("runs", () => {
     ])
   })
 
+  test("ends a run of unpunctuated lines at a break after 8,000 characters", async () => {
+    expect(await extractTexts(`<p>${"une ligne<br/>".repeat(2000)}</p>`)).toHaveLength(3)
+  })
+
   test("stores offsets that select the run in its part", async () => {
     const [{ html, segments }] = (await prepareSource(wrapBody("<p> a <i>b</i> </p>"))).parts
     expect(html.slice(segments[0].startOffset, segments[0].endOffset)).toBe("a <i>b</i>")

@@ -65,7 +65,8 @@ class BodyWriter {
     const end = isBlock(child) ? start + 1 : this.findEndOfRun(container)
     container.nextChildIndex = end
     container.lastContentIndex = end - 1
-    if (isBlock(child) || (end === start + 1 && isRunWrapper(child))) return this.openContainer(child, container)
+    if (isBlock(child) || (end === start + 1 && isRunWrapper(child, container.element)))
+      return this.openContainer(child, container)
     this.writeRun(children.slice(start, end), container)
     return container
   }

@@ -1,6 +1,6 @@
 const SCHEME_PATTERN = /^([^/?#:]*):/
 const LINK_SCHEMES = new Set(["ftp", "http", "https", "mailto", "tel"])
-const INVALID_URL_CHARACTER_PATTERN = /[\s"<>[\]^`{|}]|%(?![\da-f]{2})|(?<=#.*)#/gi
+const INVALID_URL_CHARACTER_PATTERN = /[\s"<>[\]^`{|}]|%(?![\da-f]{2})/gi
 
 function cleanUrl(url: string): string {
   // URL parsers ignore tabs and newlines, and read a backslash as a slash.
@@ -11,7 +11,9 @@ function cleanUrl(url: string): string {
 }
 
 function encodeInvalidCharacters(url: string): string {
-  return url.replace(INVALID_URL_CHARACTER_PATTERN, encodeURIComponent)
+  const encoded = url.replace(INVALID_URL_CHARACTER_PATTERN, encodeURIComponent)
+  const fragmentStart = encoded.indexOf("#") + 1
+  return encoded.slice(0, fragmentStart) + encoded.slice(fragmentStart).replaceAll("#", "%23")
 }
 
 /** Returns a valid URL, or null if following the link could run code or open a local file. */
