@@ -1,1 +1,2 @@
-export { NotFoundScreen as default } from "@/features/shell/not-found-screen"
+export { WordsScreen as default } from "@/features/words/words-screen"
+export { ErrorScreen as ErrorBoundary } from "@/features/shell/error-screen"

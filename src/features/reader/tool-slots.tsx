@@ -1,28 +1,6 @@
-import type { ReactNode } from "react"
-import type { SelectionMenuItem } from "@/services/web-view"
-
 /** Where the reading tools attach to the reader. */
 
-export function ToolProvider({ children }: { children: ReactNode }): ReactNode {
-  return children
-}
-
-export function TopLeadingSlot(): ReactNode {
-  return null
-}
-
-export function ActionSlot(): ReactNode {
-  return null
-}
-
-export function BottomSlot(): ReactNode {
-  return null
-}
-
-export function SheetSlot(): ReactNode {
-  return null
-}
-
-export function useSelectionMenu(): { items: SelectionMenuItem[]; onSelect: (id: string) => void } {
-  return { items: [], onSelect: () => undefined }
-}
+export { BookmarkButton as TopLeadingSlot } from "../reading-tools/bookmark-button"
+export { ToolBar as BottomSlot, ToolPills as ActionSlot, ToolSheets as SheetSlot } from "../reading-tools/tool-overlays"
+export { ToolProvider } from "../reading-tools/tool-provider"
+export { useSelectionMenu } from "../reading-tools/use-selection-menu"

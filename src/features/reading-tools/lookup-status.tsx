@@ -1,0 +1,65 @@
+import { type UseQueryResult, useMutation, useQuery } from "@tanstack/react-query"
+import { type ReactNode, useEffect } from "react"
+import { useTranslation } from "react-i18next"
+import { Button } from "@/components/button"
+import { type LookupResult, lookUpWord, type WordSelection } from "@/domain/words/word-lookup"
+import { useFormatters } from "@/i18n/use-formatters"
+import { useRuntime } from "@/store/runtime-context"
+import { useReaderBook, useReaderSheet } from "../reader/reader-context"
+import { LoadingIndicator, Notice, suppressErrorToast } from "./sheet-parts"
+
+/** Runs while the word sheet is open, and again when a language has been installed. */
+export function useLookup({ side, text }: WordSelection): UseQueryResult<LookupResult> {
+  const runtime = useRuntime()
+  const book = useReaderBook()
+  const query = useQuery({
+    queryKey: ["lookup", book.id, side, text],
+    queryFn: () => lookUpWord(runtime, book, { side, text }),
+    enabled: useReaderSheet("word").isOpen,
+    gcTime: 0,
+  })
+  const { refetch } = query
+  useEffect(() => runtime.translationEngine.onLanguageInstalled(() => void refetch()), [runtime, refetch])
+  return query
+}
+
+interface LanguagePair {
+  sourceLang: string
+  targetLang: string
+}
+
+function DownloadNotice({ sourceLang, targetLang }: LanguagePair): ReactNode {
+  const { t } = useTranslation()
+  const { formatFileSize } = useFormatters()
+  const { translationEngine } = useRuntime()
+  const sizeBytes = translationEngine.languageDownloadSizeBytes
+  const { mutate, isSuccess, isError } = useMutation({
+    mutationFn: () => translationEngine.requestDownload(sourceLang, targetLang),
+    onError: suppressErrorToast,
+  })
+  const failureMessage = isError ? t("common.error.storage_failure") : null
+  return (
+    <Notice icon="download" message={failureMessage ?? t(isSuccess ? "tools.word.waiting" : "tools.word.downloadable")}>
+      <Button
+        variant="tonal"
+        label={sizeBytes ? t("tools.word.downloadSize", { size: formatFileSize(sizeBytes) }) : t("tools.word.download")}
+        onPress={() => mutate()}
+      />
+    </Notice>
+  )
+}
+
+/** Stands in for the translation of a lookup that has none. */
+export function LookupStatus({ lookup, ...pair }: LanguagePair & { lookup: UseQueryResult<LookupResult> }): ReactNode {
+  const { t } = useTranslation()
+  if (lookup.isPending || lookup.isFetching) return <LoadingIndicator />
+  if (lookup.isError) {
+    return (
+      <Notice icon="error-outline" message={t("tools.word.failed")}>
+        <Button variant="tonal" label={t("common.retry")} onPress={() => void lookup.refetch()} />
+      </Notice>
+    )
+  }
+  if (lookup.data.status === "downloadable") return <DownloadNotice {...pair} />
+  return <Notice icon="block" message={t("tools.word.unsupported")} />
+}

@@ -1,0 +1,170 @@
+import { useMutation, useQuery } from "@tanstack/react-query"
+import { type ReactNode, useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { AppText } from "@/components/app-text"
+import { Badge } from "@/components/badge"
+import { Button } from "@/components/button"
+import { Sheet } from "@/components/sheet"
+import type { PassageLocation } from "@/db/passage-repository"
+import { loadPassage, type Passage, revertPassage } from "@/domain/passages/passage"
+import { useLanguageName } from "@/i18n/language-names"
+import { useIsPro } from "@/store/entitlement-queries"
+import { useRuntime } from "@/store/runtime-context"
+import { useRequirePro } from "../paywall/use-require-pro"
+import { useReaderBook, useReaderSheet } from "../reader/reader-context"
+import { EngineAttribution } from "../settings/engine-attribution"
+import { BookText } from "./book-text"
+import { PassageEditor } from "./passage-editor"
+import { ButtonRow, LoadingIndicator, Notice, ROW_BUTTON_STYLE, suppressErrorToast, WriteError } from "./sheet-parts"
+
+function usePassage(location: PassageLocation, isEnabled: boolean): ReturnType<typeof useQuery<Passage>> {
+  const runtime = useRuntime()
+  const { id: bookId } = useReaderBook()
+  const query = useQuery({
+    queryKey: ["passage", bookId, location, useIsPro()],
+    queryFn: () => loadPassage(runtime, bookId, location),
+    enabled: isEnabled,
+    gcTime: 0,
+  })
+  const { data: passage, refetch } = query
+  useEffect(
+    () =>
+      runtime.events.subscribe((event) => {
+        if (event.type === "segmentsChanged" && passage && event.segmentIds.includes(passage.id)) void refetch()
+      }),
+    [runtime, passage, refetch],
+  )
+  return query
+}
+
+interface PassageSectionProps {
+  label: string
+  language: string
+  text: string | null
+  badge?: ReactNode
+  /** Shown when `text` is null. */
+  children: ReactNode
+}
+
+function PassageSection({ label, language, text, badge, children }: PassageSectionProps): ReactNode {
+  const languageName = useLanguageName()(language)
+  return (
+    <View className="gap-1.5">
+      <View className="min-h-6 flex-row items-center justify-between gap-2">
+        <AppText className="shrink" variant="small" tone="muted" weight="600">
+          {label} · {languageName}
+        </AppText>
+        {badge}
+      </View>
+      {text === null ? (
+        children
+      ) : (
+        <BookText selectable language={language} style={{ fontSize: 17, lineHeight: 26 }}>
+          {text}
+        </BookText>
+      )}
+    </View>
+  )
+}
+
+interface PassageDetailsProps {
+  passage: Passage
+  location: PassageLocation
+  onEdit: () => void
+}
+
+function PassageActions({ passage, location, onEdit }: PassageDetailsProps): ReactNode {
+  const { t } = useTranslation()
+  const runtime = useRuntime()
+  const { id: bookId } = useReaderBook()
+  const revert = useMutation({
+    async mutationFn() {
+      const answer = await runtime.alerts.showAlert({
+        title: t("tools.passage.revertTitle"),
+        message: t("tools.passage.revertMessage"),
+        buttons: [
+          { id: "cancel", label: t("common.cancel"), style: "cancel" },
+          { id: "revert", label: t("tools.passage.revert"), style: "destructive" },
+        ],
+      })
+      if (answer === "revert") await revertPassage(runtime, bookId, location)
+    },
+    onError: suppressErrorToast,
+  })
+  return (
+    <>
+      <ButtonRow>
+        <Button icon="edit" label={t("tools.passage.edit")} style={ROW_BUTTON_STYLE} onPress={onEdit} />
+        {passage.isEdited && (
+          <Button
+            variant="outlined"
+            icon="undo"
+            label={t("tools.passage.revert")}
+            style={ROW_BUTTON_STYLE}
+            onPress={() => revert.mutate()}
+          />
+        )}
+      </ButtonRow>
+      <WriteError error={revert.error} />
+    </>
+  )
+}
+
+function PassageDetails({ passage, location, onEdit }: PassageDetailsProps): ReactNode {
+  const { t } = useTranslation()
+  const { sourceLang, targetLang } = useReaderBook()
+  const sheet = useReaderSheet("passage")
+  const requirePro = useRequirePro()
+
+  async function unlockOriginal(): Promise<void> {
+    sheet.close()
+    await requirePro("bilingual")
+    sheet.open()
+  }
+
+  return (
+    <>
+      <PassageSection
+        label={t("common.mode.translation")}
+        language={targetLang}
+        text={passage.translation}
+        badge={passage.isEdited && <Badge label={t("tools.passage.edited")} tone="accent" icon="edit" />}
+      >
+        <AppText tone="muted">
+          {t(passage.state === "error" ? "tools.passage.failed" : "tools.passage.pending")}
+        </AppText>
+      </PassageSection>
+      <PassageActions passage={passage} location={location} onEdit={onEdit} />
+      <PassageSection label={t("tools.passage.original")} language={sourceLang} text={passage.original}>
+        <Notice icon="lock" message={t("tools.passage.locked")}>
+          <Button variant="tonal" label={t("tools.passage.unlock")} onPress={() => void unlockOriginal()} />
+        </Notice>
+      </PassageSection>
+      <EngineAttribution />
+    </>
+  )
+}
+
+export function PassageSheet({ location }: { location: PassageLocation }): ReactNode {
+  const { t } = useTranslation()
+  const { isOpen, close } = useReaderSheet("passage")
+  const [isEditing, setIsEditing] = useState(false)
+  const { data: passage, isPending, refetch } = usePassage(location, isOpen)
+  return (
+    <>
+      <Sheet isOpen={isOpen && !isEditing} onClose={close} title={t("tools.passage.title")}>
+        {passage && <PassageDetails passage={passage} location={location} onEdit={() => setIsEditing(true)} />}
+        {isPending && <LoadingIndicator />}
+        {!passage && !isPending && (
+          <Notice icon="error-outline" message={t("common.error.storage_failure")}>
+            <Button variant="tonal" label={t("common.retry")} onPress={() => void refetch()} />
+          </Notice>
+        )}
+      </Sheet>
+      {passage && (
+        <PassageEditor isOpen={isEditing} passage={passage} location={location} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  )
+}
