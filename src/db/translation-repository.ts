@@ -26,7 +26,7 @@ export function listPendingSegments(connection: SqlConnection, bookId: string, l
   return selectSegments(
     connection,
     `JOIN chapters INDEXED BY unfinished_chapters ON chapters.id = chapter_id
-     WHERE book_id = ? AND translated_count + error_count < segment_count AND state = 'pending'
+     WHERE book_id = ? AND segment_count > translated_count + error_count AND state = 'pending'
      ORDER BY spine_index, segment_order LIMIT ?`,
     [bookId, limit],
   )

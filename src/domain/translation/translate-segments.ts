@@ -38,11 +38,18 @@ export async function translateSegments(session: TranslationSession, segments: S
   })
 }
 
-export async function translateLabels(session: TranslationSession, labels: PendingLabel[]): Promise<LabelResult[]> {
-  const runs = labels.map(({ rowId, originalText }) => ({ rowId, ...createTextSegment(originalText) }))
+/** Plain text in and out. Null marks a failure. */
+export async function translateTexts(session: TranslationSession, texts: string[]): Promise<(string | null)[]> {
+  const runs = texts.map((text) => createTextSegment(text))
   const translations = await translateRuns(session, runs)
-  return runs.map(({ rowId, markup }, index) => {
+  return runs.map(({ markup }, index) => {
     const translation = translations[index]
-    return { rowId, translatedText: translation ? getPlainText(translation, markup) : null }
+    return translation ? getPlainText(translation, markup) : null
   })
+}
+
+export async function translateLabels(session: TranslationSession, labels: PendingLabel[]): Promise<LabelResult[]> {
+  const texts = labels.map((label) => label.originalText)
+  const translations = await translateTexts(session, texts)
+  return labels.map(({ rowId }, index) => ({ rowId, translatedText: translations[index] ?? null }))
 }

@@ -68,7 +68,10 @@ export function PaywallScreen(): ReactNode {
       <View className="flex-1" style={isSideBySide && { paddingTop: topInset, paddingRight: insets.right }}>
         <ScrollView contentContainerClassName="grow justify-center" bounces={false}>
           {!isSideBySide && <Hero style={{ flexGrow: 1, paddingTop: topInset + 56 }} isAbridged={isCompact} />}
-          <View className={`${COLUMN_CLASS_NAME} gap-4 py-4`}>
+          <View
+            className={COLUMN_CLASS_NAME}
+            style={isCompact ? { gap: 14, paddingVertical: 14 } : { gap: 20, paddingVertical: 22 }}
+          >
             <Heading isPro={isPro} />
             <BenefitList requestedFeature={feature} isUnlocked={isPro} isCompact={isCompact} />
           </View>
