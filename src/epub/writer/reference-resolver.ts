@@ -58,11 +58,11 @@ export class ReferenceResolver {
     return resolved.fragment ? null : createRelativeHref(basePath, basePath)
   }
 
-  /** Null when the resource is remote or missing. */
+  /** Null when the resource is remote, missing or empty. */
   repairResourceUrl(basePath: string, url: string): string | null {
     if (/^(?:data:|#.)/.test(url)) return url
     const entry = findReferencedEntry(this.archive, basePath, url)
-    if (!entry || entry.path === basePath) return null
+    if (!entry?.sizeBytes || entry.path === basePath) return null
     this.referencedEntries.set(entry.path, entry)
     // A query, as in the "font.eot?#iefix" idiom, is not valid in an archive.
     return createRelativeHref(basePath, entry.path, url.includes("?") ? null : resolveHref(basePath, url)?.fragment)

@@ -51,7 +51,7 @@ export async function writeResources(context: WriterContext, writtenPaths: Set<s
   const declaredMediaTypes = new Map(packageDocument.manifest.map((item) => [item.path, item.mediaType]))
   const entries = references.referencedEntries
   for (const { path, mediaType, entry } of packageDocument.manifest) {
-    if (entry && ALWAYS_KEPT_MEDIA_TYPE_PATTERN.test(getMediaType(path, mediaType))) entries.set(path, entry)
+    if (entry?.sizeBytes && ALWAYS_KEPT_MEDIA_TYPE_PATTERN.test(getMediaType(path, mediaType))) entries.set(path, entry)
   }
   if (coverEntry) entries.set(coverEntry.path, coverEntry)
 

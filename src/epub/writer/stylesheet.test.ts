@@ -21,6 +21,13 @@ test("keeps flex-direction", () => {
   expect(rewriteStylesheet("p { flex-direction: column }", OPTIONS)).toBe("p{flex-direction:column}")
 })
 
+test.each([
+  '@namespace epub "http://www.idpf.org/2007/ops";',
+  '@font-face{src:url(a.ttf) format("truetype"),local("A")}',
+])("keeps the spaces in %s", (css) => {
+  expect(rewriteStylesheet(css, OPTIONS)).toBe(css)
+})
+
 test("closes a block that the source leaves open", () => {
   expect(rewriteStylesheet("p { color: red", OPTIONS)).toBe("p{color:red}")
 })

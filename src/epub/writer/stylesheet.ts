@@ -14,6 +14,8 @@ const SOURCE_LAYOUT_PROPERTY_PATTERN =
   /^(?:-\w+-)?(?:direction|unicode-bidi|writing-mode|text-orientation|text-combine(?:-\w+)?)$/
 /** Excludes browser hacks such as `*zoom`. */
 const VALID_PROPERTY_PATTERN = /^[\w-]+$/
+/** The output is always UTF-8, and reading systems have no page margin boxes. */
+const REMOVED_RULE_PATTERN = /^(?:charset$|(?:top|bottom|left|right)-)/
 const SIDE_PROPERTY_PATTERN = /^(?:margin|padding|border)-(?:left|right)/
 
 function swapSide(text: string): string {
@@ -57,6 +59,17 @@ function repairValueUrls(value: Value, options: StyleOptions): void {
   value.children.fromArray(keptItems.flatMap((item, index) => (index === 0 ? item : [comma, ...item])))
 }
 
+/** The generator omits every space that the grammar does not need, but old reading systems need them. */
+function insertSpaces(nodes: List<CssNode>): void {
+  const space: CssNode = { type: "WhiteSpace", value: " " }
+  const needsSpace = (node: CssNode | undefined): boolean => node !== undefined && node.type !== "Operator"
+  nodes.fromArray(
+    nodes
+      .toArray()
+      .flatMap((node, index, all) => (needsSpace(all[index - 1]) && needsSpace(node) ? [space, node] : node)),
+  )
+}
+
 function repairDeclaration(declaration: Declaration, options: StyleOptions): boolean {
   const { value } = declaration
   const property = declaration.property.toLowerCase()
@@ -64,13 +77,14 @@ function repairDeclaration(declaration: Declaration, options: StyleOptions): boo
   if (!VALID_PROPERTY_PATTERN.test(property) || SOURCE_LAYOUT_PROPERTY_PATTERN.test(property)) return false
   repairValueUrls(value, options)
   if (options.mirroredStartSide) mirrorDeclaration(declaration, value, options.mirroredStartSide)
+  insertSpaces(value.children)
   return !value.children.isEmpty
 }
 
 function repairAtRule({ name, prelude, block }: Atrule, options: StyleOptions): boolean {
   const ruleName = name.toLowerCase()
-  // The output is always UTF-8.
-  if (ruleName === "charset" || prelude?.type === "Raw") return false
+  if (REMOVED_RULE_PATTERN.test(ruleName) || prelude?.type === "Raw") return false
+  if (prelude) insertSpaces(prelude.children)
   if (ruleName === "import") {
     const location = prelude?.children.first
     if (location?.type !== "Url" && location?.type !== "String") return false

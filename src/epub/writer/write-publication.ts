@@ -18,8 +18,14 @@ import { writeResources } from "./resource-writer"
 import { prepareUnlistedDocuments } from "./unlisted-documents"
 import type { Edition, OutputDocument, WriterContext } from "./writer-types"
 
-const SPINE_PROPERTY_PATTERN =
-  /^(?:page-spread-(?:left|right)|rendition:(?:(?:layout|orientation|spread|flow|page-spread)-[a-z-]+|align-x-center))$/
+/** Each pattern matches a group of properties that exclude each other. */
+const SPINE_PROPERTY_PATTERNS = [
+  /^(?:page-spread-(?:left|right)|rendition:page-spread-(?:left|right|center))$/,
+  /^rendition:layout-(?:pre-paginated|reflowable)$/,
+  /^rendition:orientation-(?:auto|landscape|portrait)$/,
+  /^rendition:spread-(?:auto|both|landscape|none)$/,
+  /^rendition:flow-(?:auto|paginated|scrolled-continuous|scrolled-doc)$/,
+]
 
 interface WriteOptions {
   edition: Edition
@@ -94,9 +100,10 @@ function buildSpine(context: WriterContext, chapters: OutputDocument[], unlisted
   const linked = unlisted.filter(({ path }) => context.references.linkedPaths.has(path))
   return [...chapters, ...linked].map(({ path, shell }) => {
     const { isLinear = false, properties = [] } = sourceItems.get(path) ?? {}
-    const isValidProperty = (property: string): boolean =>
-      SPINE_PROPERTY_PATTERN.test(property) && (!property.endsWith("pre-paginated") || Boolean(shell.viewport))
-    return { path: getDocumentPath(path), isLinear, properties: properties.filter(isValidProperty) }
+    const validProperties = SPINE_PROPERTY_PATTERNS.flatMap(
+      (pattern) => properties.find((name) => pattern.test(name)) ?? [],
+    ).filter((name) => shell.viewport || !name.endsWith("pre-paginated"))
+    return { path: getDocumentPath(path), isLinear, properties: validProperties }
   })
 }
 
