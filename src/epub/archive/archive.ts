@@ -4,7 +4,7 @@ import { type DirectoryRecord, readCentralDirectory } from "./central-directory"
 import { decodeEntryName, listAlternativeNames } from "./entry-names"
 import { assertWithinLimit } from "./limits"
 import { getPathKey, normalizePath, resolveHref } from "./paths"
-import { type ByteSource, STORED_METHOD } from "./zip-format"
+import type { ByteSource } from "./zip-format"
 
 const DIRECTORY_NAME_PATTERN = /[/\\]$/
 const FILE_MANAGER_METADATA_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/
@@ -16,8 +16,6 @@ export interface ArchiveEntry {
   path: string
   /** The declared uncompressed size. */
   sizeBytes: number
-  /** Stored without compression. */
-  isStored: boolean
   record: DirectoryRecord
   source: ByteSource
 }
@@ -43,7 +41,6 @@ async function listEntries(source: ByteSource, yieldIfDue: YieldIfDue): Promise<
     entries.push({
       path,
       sizeBytes: record.uncompressedSize,
-      isStored: record.method === STORED_METHOD,
       record,
       source,
     })

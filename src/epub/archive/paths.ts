@@ -17,7 +17,7 @@ export function normalizePath(path: string): string {
 }
 
 /** Includes the trailing slash; empty at the root. */
-export function getDirectory(path: string): string {
+function getDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf("/") + 1)
 }
 

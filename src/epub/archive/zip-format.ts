@@ -49,8 +49,6 @@ export const ZIP64_END_RECORD = {
 
 export const ZIP64_LOCATOR_SIZE = 20
 
-export const STORED_METHOD = 0
-
 export function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
 }

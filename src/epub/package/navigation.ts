@@ -51,7 +51,7 @@ function collectText(node: AnyNode, depth: number): string {
 }
 
 /** The text under which a label or heading of the nav document or the NCX is stored and translated. */
-export function getLabelText(element: Element): string {
+function getLabelText(element: Element): string {
   return collapseWhitespace(collectText(element, 0))
 }
 

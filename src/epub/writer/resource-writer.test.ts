@@ -38,7 +38,7 @@ test.each(["STORE", "DEFLATE"])("copies an image with compression %s unchanged",
   const epub = await exportTestEpub(await zipFiles(buildEpubFiles({ resources: [IMAGE] }), { compression }))
 
   const { archive } = await openTestPublication(epub.bytes)
-  expect(archive.findEntry("OEBPS/map.png").isStored).toBe(compression === "STORE")
+  expect(archive.findEntry("OEBPS/map.png").record.method).toBe({ STORE: 0, DEFLATE: 8 }[compression])
   expect(epub.readBytes("OEBPS/map.png")).toEqual(PNG_BYTES)
 })
 
