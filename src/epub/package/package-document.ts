@@ -122,7 +122,7 @@ export async function parsePackageDocument(
   archive: Archive,
   yieldIfDue: YieldIfDue,
 ): Promise<PackageDocument> {
-  const [packageElement] = findElements(parseXml(source), "package")
+  const [packageElement] = findElements(parseXml(source, ["manifest", "spine"]), "package")
   if (!packageElement) throw new EpubError("missing_package", "the package document has no package element")
 
   const manifest: ManifestItem[] = []

@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from "entities"
-import { XMLParser } from "fast-xml-parser"
+import { type X2jOptions, XMLParser } from "fast-xml-parser"
 
 /** Names are lowercase and have no namespace prefix. */
 export interface XmlElement {
@@ -17,7 +17,7 @@ const ATTRIBUTES_KEY = ":@"
 
 function ignoreCall(): void {}
 
-const parser = new XMLParser({
+const PARSER_OPTIONS: X2jOptions = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: "",
@@ -27,8 +27,6 @@ const parser = new XMLParser({
   // A title such as "1984" or "007" is text.
   parseTagValue: false,
   trimValues: false,
-  // Their `text` is unparsed: a description often holds HTML that is not well-formed, and a list can be long.
-  stopNodes: ["*.description", "*.manifest", "*.spine"],
   // Books use HTML entities without declaring them. Entities that a DOCTYPE declares are never expanded.
   entityDecoder: {
     decode: decodeHTMLStrict,
@@ -37,7 +35,7 @@ const parser = new XMLParser({
     setXmlVersion: ignoreCall,
     reset: ignoreCall,
   },
-})
+}
 
 function createElement(name: string, attributes: XmlElement["attributes"], nodes: OrderedNode[]): XmlElement {
   const element: XmlElement = { name: name.toLowerCase(), attributes, children: [], text: "" }
@@ -55,8 +53,13 @@ function createElement(name: string, attributes: XmlElement["attributes"], nodes
   return element
 }
 
-/** Returns a nameless element that contains the root, or null when `source` cannot be parsed. */
-export function parseXml(source: string): XmlElement | null {
+/**
+ * Returns a nameless element that contains the root, or null when `source` cannot be parsed. The elements in
+ * `unparsedNames` have their source as `text`, and so has a description, which often holds malformed HTML.
+ */
+export function parseXml(source: string, unparsedNames: string[] = []): XmlElement | null {
+  const stopNodes = ["description", ...unparsedNames].map((name) => `*.${name}`)
+  const parser = new XMLParser({ ...PARSER_OPTIONS, stopNodes })
   try {
     return createElement("", {}, parser.parse(source) as OrderedNode[])
   } catch {
