@@ -1,4 +1,4 @@
-import { arrangeBooks, findBookToContinue } from "./arrange-books"
+import { arrangeBooks, listBooksToContinue } from "./arrange-books"
 
 function createBook(title, changes = {}) {
   return {
@@ -56,7 +56,7 @@ test.each(["education", "L'ÉDUCATION", "flaubert sentimentale", "schooling"])("
   expect(listTitles(books, { query })).toEqual(["L’Éducation sentimentale"])
 })
 
-test("continues the most recently read book that is not finished", () => {
+test("continues the unfinished books, most recently read first", () => {
   const books = [
     createBook("Unread"),
     createBook("Earlier", { readingProgress: 0.2, lastReadAt: "2026-01-02" }),
@@ -64,7 +64,7 @@ test("continues the most recently read book that is not finished", () => {
     createBook("Finished", { readingProgress: 1, lastReadAt: "2026-01-04" }),
   ]
 
-  expect(findBookToContinue(books).title).toBe("Later")
+  expect(listBooksToContinue(books).map((book) => book.title)).toEqual(["Later", "Earlier"])
 })
 
 test("does not continue a book whose translation was discarded", () => {
@@ -75,5 +75,5 @@ test("does not continue a book whose translation was discarded", () => {
     lastReadAt: "2026-01-02",
   })
 
-  expect(findBookToContinue([book])).toBeUndefined()
+  expect(listBooksToContinue([book])).toEqual([])
 })

@@ -37,9 +37,9 @@ export function arrangeBooks(
     )
 }
 
-/** The most recently read book that is not finished. */
-export function findBookToContinue(books: Book[]): Book | undefined {
+/** The books that were started and not finished, most recently read first. */
+export function listBooksToContinue(books: Book[]): Book[] {
   return books
     .filter((book) => book.readingProgress !== null && book.readingProgress < 1 && canReadBook(book))
-    .sort((first, second) => compareIsoDates(second.lastReadAt ?? "", first.lastReadAt ?? ""))[0]
+    .sort((first, second) => compareIsoDates(second.lastReadAt ?? "", first.lastReadAt ?? ""))
 }

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import type { Book } from "@/db/book-repository"
-import { MAX_CONTENT_WIDTH } from "@/design/layout"
 import type { Preferences } from "@/domain/preferences"
 import { BookCard } from "./book-card"
 import { BookRow } from "./book-row"
@@ -18,7 +17,7 @@ const KEEP_SCROLL_OFFSET = { disabled: true }
 
 interface BookListProps extends LibraryColumns {
   books: Book[]
-  bookToContinue: Book | undefined
+  booksToContinue: Book[]
   layout: Preferences["libraryLayout"]
   isCompact: boolean
   listActions: ListBookActions
@@ -41,7 +40,7 @@ function ListLabel({ label, detail }: { label: string; detail?: string }): React
 
 export function BookList({
   books,
-  bookToContinue,
+  booksToContinue,
   layout,
   columnCount,
   itemWidth,
@@ -78,11 +77,15 @@ export function BookList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
-        bookToContinue && (
+        booksToContinue.length === 0 ? null : (
           <View className="gap-6" style={{ padding: CELL_PADDING, paddingBottom: 4 }}>
-            <View className="gap-2.5" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+            <View className="gap-2.5">
               <ListLabel label={t("library.continueReading")} />
-              <ContinueReadingCard book={bookToContinue} isCompact={isCompact} listActions={listActions} />
+              <View className="flex-row items-start gap-3">
+                {booksToContinue.map((book) => (
+                  <ContinueReadingCard key={book.id} book={book} isCompact={isCompact} listActions={listActions} />
+                ))}
+              </View>
             </View>
             <ListLabel label={t("library.allBooks")} detail={t("library.bookCount", { count: books.length })} />
           </View>

@@ -59,7 +59,7 @@ export function ContinueReadingCard({ book, isCompact, listActions }: ContinueRe
 }
 
 const styles = StyleSheet.create({
-  shadow: { borderRadius: 24, boxShadow: SHADOWS.card },
+  shadow: { flex: 1, borderRadius: 24, boxShadow: SHADOWS.card },
   card: {
     flexDirection: "row",
     alignItems: "center",

@@ -8,7 +8,7 @@ import type { Book } from "@/db/book-repository"
 import { COMPACT_HEIGHT } from "@/design/layout"
 import { useBooks } from "@/store/book-queries"
 import { usePreferences } from "@/store/preference-store"
-import { arrangeBooks, findBookToContinue } from "./arrange-books"
+import { arrangeBooks, listBooksToContinue } from "./arrange-books"
 import { BookList } from "./book-list"
 import { computeColumns } from "./library-layout"
 import { LibrarySkeleton } from "./library-skeleton"
@@ -16,6 +16,9 @@ import { RenameSheet } from "./rename-sheet"
 import { useBookMenu } from "./use-book-menu"
 
 const COMPACT_WIDTH = 360
+
+/** From this width two continue-reading cards fit side by side. */
+const WIDE_WIDTH = 720
 
 interface LibraryContentProps {
   width: number
@@ -58,7 +61,7 @@ export function LibraryContent({ width, query, onImport }: LibraryContentProps):
           // Another layout or order starts again from the top.
           key={`${layout}:${sort}`}
           books={arrangedBooks}
-          bookToContinue={query === null ? findBookToContinue(books) : undefined}
+          booksToContinue={query === null ? listBooksToContinue(books).slice(0, width < WIDE_WIDTH ? 1 : 2) : []}
           layout={layout}
           isCompact={isCompactHeight || width < COMPACT_WIDTH}
           listActions={listActions}
