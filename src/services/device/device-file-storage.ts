@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system"
 import type { FileStorage } from "../file-storage"
+import { getContentDocuments, isContentUri } from "./content-documents"
 import { resolveFileUri } from "./file-uri"
 
 function getUri(path: string): string {
@@ -58,7 +59,11 @@ export const deviceFileStorage: FileStorage = {
     }
   },
 
-  copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(new File(prepareDestination(path))),
+  async copyFromUri(sourceUri, path) {
+    const destinationUri = prepareDestination(path)
+    if (isContentUri(sourceUri)) await getContentDocuments().copyContent(sourceUri, destinationUri)
+    else await new File(sourceUri).copy(new File(destinationUri))
+  },
 
   async movePath(sourcePath, destinationPath) {
     const source = findEntry(sourcePath)

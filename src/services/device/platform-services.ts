@@ -5,7 +5,7 @@ import { deviceAlerts } from "./device-alerts"
 import { deviceAppState } from "./device-app-state"
 import { computeSha256 } from "./device-crypto"
 import { openDeviceDatabase } from "./device-database"
-import { deviceDocumentPicker } from "./device-document-picker"
+import { deviceDocumentPicker, removeAbandonedDocuments } from "./device-document-picker"
 import { deviceDownloader } from "./device-downloader"
 import { deviceFileStorage } from "./device-file-storage"
 import { DeviceMenu } from "./device-menu"
@@ -17,6 +17,8 @@ import { DeviceWebView } from "./device-web-view"
 export async function createPlatformServices(): Promise<
   Omit<Services, "translationEngine" | "billing" | "diagnostics">
 > {
+  // Abandoned copies only use space, and the next launch tries again.
+  await removeAbandonedDocuments().catch(() => undefined)
   return {
     database: await openDeviceDatabase(),
     fileStorage: deviceFileStorage,
