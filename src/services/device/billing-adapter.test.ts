@@ -71,13 +71,27 @@ describe("acknowledgement", () => {
     expect(acknowledgePurchase.mock.calls).toEqual([["42"], ["42"]])
   })
 
-  it("skips a pending purchase", async () => {
+  it.each(["pending", "unverified"])("skips a purchase with state %s", async (state) => {
     const acknowledgePurchase = jest.fn()
     await createBillingAdapter({
-      queryPurchases: createQuery(true, "pending"),
+      queryPurchases: createQuery(true, state),
       acknowledgePurchase,
     }).getCurrentEntitlement()
     expect(acknowledgePurchase).not.toHaveBeenCalled()
+  })
+})
+
+describe("playLicenseKey", () => {
+  it("is passed to the native module", () => {
+    const setLicenseKey = jest.fn()
+    createBillingAdapter({ setLicenseKey }, "MIIBIjAN")
+    expect(setLicenseKey).toHaveBeenCalledWith("MIIBIjAN")
+  })
+
+  it("is ignored when its setting is empty", () => {
+    const setLicenseKey = jest.fn()
+    createBillingAdapter({ setLicenseKey }, "")
+    expect(setLicenseKey).not.toHaveBeenCalled()
   })
 })
 

@@ -19,6 +19,8 @@ export interface StoreBillingModule {
   /** Rejects with ERR_CANCELLED or ERR_ALREADY_OWNED for those outcomes. */
   purchaseProduct(productId: string): Promise<StorePurchase[]>
   queryPurchases(productId: string): Promise<PurchaseQuery>
+  /** Android only. From then on, a purchase that Play did not sign for `licenseKey` has state "unverified". */
+  setLicenseKey?(licenseKey: string): void
   /** Android only. */
   acknowledgePurchase?(transactionId: string): Promise<void>
   /** iOS only. Prompts for the store account's credentials. */
@@ -53,7 +55,9 @@ function getFailureOutcome(error: unknown): { outcome: "cancelled" | "error" } {
   return { outcome: hasNativeErrorCode(error, "ERR_CANCELLED") ? "cancelled" : "error" }
 }
 
-export function createBillingAdapter(nativeModule: StoreBillingModule): Billing {
+export function createBillingAdapter(nativeModule: StoreBillingModule, playLicenseKey?: string): Billing {
+  if (playLicenseKey) nativeModule.setLicenseKey?.(playLicenseKey)
+
   /** Play refunds a purchase that stays unacknowledged for three days. After a failure, the next query tries again. */
   function acknowledgePurchases(purchases: StorePurchase[]): void {
     for (const { state, isAcknowledged, transactionId } of purchases) {

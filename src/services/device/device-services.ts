@@ -16,7 +16,10 @@ export async function createDeviceServices(): Promise<Services> {
       Platform.OS === "ios" ? "apple" : "google",
       platformServices.appState,
     ),
-    billing: createBillingAdapter(requireNativeModule<StoreBillingModule>("StoreBilling")),
+    billing: createBillingAdapter(
+      requireNativeModule<StoreBillingModule>("StoreBilling"),
+      process.env.EXPO_PUBLIC_PLAY_LICENSE_KEY,
+    ),
     diagnostics: createHttpDiagnostics({
       url: process.env.EXPO_PUBLIC_DIAGNOSTICS_URL,
       build: { platform: Platform.OS, appVersion: Constants.expoConfig?.version ?? "unknown" },
