@@ -80,7 +80,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
-    ["expo-localization", { supportedLocales: LOCALES }],
+    // No interface language is right-to-left. Android would mirror the interface, and with it the reader's page edges.
+    ["expo-localization", { supportedLocales: LOCALES, supportsRTL: false }],
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
