@@ -17,7 +17,7 @@ export interface WebViewProps {
   /** The only directory that the page may read on iOS. */
   readAccessUri: string
   backgroundColor: string
-  /** Replaces the system's text selection menu. */
+  /** Replaces the system's text selection menu, except on iOS, where the reader shows them in a bar. */
   selectionMenuItems: SelectionMenuItem[]
   onSelectionMenuItem: (id: string) => void
   /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */

@@ -1,4 +1,5 @@
 import { type ReactElement, useImperativeHandle, useRef } from "react"
+import { Platform } from "react-native"
 import { WebView } from "react-native-webview"
 import type { WebViewProps } from "../web-view"
 import { isSameFileUri } from "./file-uri"
@@ -37,7 +38,9 @@ export function DeviceWebView({
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={({ url }) => isSameFileUri(url, uri)}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
-      menuItems={selectionMenuItems.map(({ id, label }) => ({ key: id, label }))}
+      menuItems={
+        Platform.OS === "android" ? selectionMenuItems.map(({ id, label }) => ({ key: id, label })) : undefined
+      }
       onCustomMenuSelection={({ nativeEvent }) => onSelectionMenuItem(nativeEvent.key)}
       onContentProcessDidTerminate={onProcessTerminated}
       onRenderProcessGone={onProcessTerminated}
