@@ -2,6 +2,7 @@ import { type Attributes, prependStyle } from "./content-tree"
 import { createNameSet } from "./element-names"
 import { normalizeStyleAttribute } from "./inline-css"
 import { convertPresentationalAttribute } from "./presentational-attributes"
+import { isValidRole } from "./roles"
 import { normalizeLinkUrl, normalizeResourceUrl } from "./urls"
 
 /** Returns the value to write, or null if EPUB 3 rejects it. */
@@ -27,7 +28,9 @@ const keepInteger = keepMatching(/^-?\d+$/)
 const keepSpan = keepMatching(/^[1-9]\d{0,2}$/)
 const keepPixels = keepMatching(/^\d+(?=(?:px)?$)/)
 const keepLanguageTag = keepMatching(/^[a-z]{2,3}(?:-[a-z\d]{1,8})*$/i)
-const keepDateTime = keepMatching(/^[\dP][\d\s:.+TZWDHMS-]*$/)
+const keepDateTime = keepMatching(
+  /^(?:\d{4}(?:-\d\d(?:-\d\d(?:[T ]\d\d:\d\d(?::\d\d)?(?:Z|[+-]\d\d:\d\d)?)?)?)?|\d\d:\d\d(?::\d\d)?)$/,
+)
 
 const GLOBAL_ATTRIBUTES = new Map<string, ValueNormalizer>([
   ["aria-describedby", keepNonEmpty],
@@ -40,7 +43,7 @@ const GLOBAL_ATTRIBUTES = new Map<string, ValueNormalizer>([
   ["hidden", setBoolean("hidden")],
   ["id", keepNonEmpty],
   ["lang", keepLanguageTag],
-  ["role", keepMatching(/^(?:doc-[a-z]+|figure|group|img|math|note|presentation|separator)$/)],
+  ["role", keepValue],
   ["style", (value) => keepNonEmpty(normalizeStyleAttribute(value))],
   ["title", keepValue],
   ["translate", keepKeyword("yes no")],
@@ -100,6 +103,7 @@ export function normalizeAttributes(elementName: string, source: Attributes): At
     else presentationalStyle += convertPresentationalAttribute(elementName, name, sourceValue)
   }
   if (presentationalStyle !== "") prependStyle(attributes, presentationalStyle.slice(0, -1))
+  if (attributes.role !== undefined && !isValidRole(elementName, attributes.role)) delete attributes.role
   if (attributes.lang !== undefined) attributes["xml:lang"] = attributes.lang
   return attributes
 }

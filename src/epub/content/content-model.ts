@@ -199,6 +199,14 @@ export function repairContentModel(element: ContentElement): void {
       return repairHeadingGroup(element)
     case "figure":
       return repairFigure(element)
+    case "audio":
+    case "video":
+      // Without a source in the book, only the fallback content remains.
+      if (element.attributes.src === undefined && !element.children.some((child) => hasName(child, "source"))) {
+        element.children = element.children.filter((child) => !hasName(child, "track"))
+        renameElement(element, "span")
+      }
+      break
     case "details":
       return repairDetails(element)
     case "ruby":

@@ -26,7 +26,7 @@ export function createDocumentShell({ rootAttributes, body, metadata, namespaces
   const viewport = metadata.find(({ name, attributes }) => name === "meta" && attributes.name === "viewport")
   return {
     rootAttributes: omitAttributes(rootAttributes, OUTPUT_DEPENDENT_ATTRIBUTES),
-    bodyAttributes: omitAttributes(body.attributes, [...OUTPUT_DEPENDENT_ATTRIBUTES, "role"]),
+    bodyAttributes: omitAttributes(body.attributes, OUTPUT_DEPENDENT_ATTRIBUTES),
     stylesHtml: metadata.map(serializeStyle).join(""),
     properties: [...namespaces].map((namespace) => (namespace === "math" ? "mathml" : "svg")),
     ...(viewport?.attributes.content ? { viewport: viewport.attributes.content } : {}),

@@ -31,10 +31,26 @@ const REQUIRED_PARENTS = new Map(
 /** They are valid among inline content, but their fallback text is no part of the surrounding sentence. */
 export const MEDIA_NAMES = createNameSet("audio source track video")
 
+/** The elements that are not valid at any depth inside an element. */
+export const EXCLUDED_DESCENDANTS = new Map(
+  Object.entries({
+    a: "a details",
+    address: "address article aside footer h1 h2 h3 h4 h5 h6 header hgroup nav section",
+    audio: "audio video",
+    dfn: "dfn",
+    footer: "footer header",
+    header: "footer header",
+    video: "audio video",
+  }).map(([name, descendantNames]) => [name, descendantNames.split(" ")]),
+)
+
+export function getGenericName(name: string): string {
+  return BLOCK_NAMES.has(name) ? "div" : "span"
+}
+
 function getValidName(name: string, parentName: string): string {
   const isMisplaced = REQUIRED_PARENTS.get(name)?.has(parentName) === false
-  if (BLOCK_NAMES.has(name)) return isMisplaced ? "div" : name
-  return INLINE_NAMES.has(name) && !isMisplaced ? name : "span"
+  return !isMisplaced && (BLOCK_NAMES.has(name) || INLINE_NAMES.has(name)) ? name : getGenericName(name)
 }
 
 function isEmbeddedImage(name: string, source: Attributes): boolean {
@@ -65,6 +81,8 @@ export function createHtmlElement(sourceName: string, source: Attributes, parent
 /** Renames `element`, and removes the attributes that the new name does not allow. */
 export function renameElement(element: ContentElement, name: string): void {
   element.name = name
-  element.attributes = normalizeAttributes(name, element.attributes)
-  delete element.attributes.role
+  const attributes = normalizeAttributes(name, element.attributes)
+  // The object is updated in place because AttributeReferences may hold it.
+  for (const attributeName in element.attributes) delete element.attributes[attributeName]
+  Object.assign(element.attributes, attributes)
 }

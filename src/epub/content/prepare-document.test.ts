@@ -88,9 +88,22 @@ describe("markup that EPUB 3 rejects", () => {
     ["emphasis around blocks", "<i><p>a</p><p>b</p></i>", "<div><p><i>a</i></p><p><i>b</i></p></div>"],
     ["a block in a heading", "<h1><div>a</div></h1>", '<h1><span style="display:block">a</span></h1>'],
     ["a link in a link", '<a href="a"><b><a href="b">c</a></b></a>', '<a href="a"><b><span>c</span></b></a>'],
+    ["a header in a header", "<header><header>a</header></header>", "<header><div>a</div></header>"],
+    [
+      "a role on the wrong element",
+      '<h1 role="doc-chapter">a</h1><hr role="doc-pagebreak"/>',
+      '<h1>a</h1><hr role="doc-pagebreak"/>',
+    ],
+    ["a reference to a missing id", '<p id="a" aria-labelledby="a b">c</p>', '<p id="a" aria-labelledby="a">c</p>'],
+    ["remote audio", '<audio src="https://example.org/a.mp3">a</audio>', "<span>a</span>"],
     ["a subtitle paragraph", "<hgroup><h2>a</h2><p>b</p></hgroup>", "<hgroup><h2>a</h2><h3>b</h3></hgroup>"],
   ])("converts %s", async (_, source, expected) => {
     expect(await normalizeBody(source)).toBe(expected)
+  })
+
+  test("declares an undeclared epub:type prefix", async () => {
+    const { shell } = await prepareSource(wrapBody('<p epub:type="z3998:verse">a</p>'))
+    expect(shell.rootAttributes).toEqual({ "epub:prefix": "z3998: http://www.daisy.org/z3998/2012/vocab/structure/#" })
   })
 
   test("moves a style element from the body to the head", async () => {

@@ -1,12 +1,13 @@
 import type { Handler } from "htmlparser2"
 import { EpubError } from "../epub-error"
+import { AttributeReferences } from "./attribute-references"
 import { normalizeAttributes } from "./attributes"
 import { repairContentModel, selectSwitchBranch } from "./content-model"
 import { type Attributes, type ContentElement, createAnchor, createBlock, isWhitespace } from "./content-tree"
 import { REMOVED_NAMES, VOID_NAMES } from "./element-names"
 import { type DeclaredEntities, decodeAttributes, decodeText } from "./entities"
 import { createForeignElement, createForeignRoot, type ForeignNamespace, holdsOnlyText } from "./foreign-content"
-import { createHtmlElement } from "./html-element"
+import { createHtmlElement, EXCLUDED_DESCENDANTS, getGenericName } from "./html-element"
 
 export const MAX_ELEMENT_DEPTH = 256
 
@@ -17,7 +18,7 @@ interface Scope {
   /** Set if the source element has an HTML element of its own, to be repaired at its end tag. */
   sourceName: string | null
   namespace: ForeignNamespace | null
-  isInLink: boolean
+  excludedNames: string[]
 }
 
 /** Builds the normalized tree from the events of a parser that does not decode entities. */
@@ -28,9 +29,9 @@ export class TreeBuilder implements Partial<Handler> {
   readonly namespaces = new Set<ForeignNamespace>()
   rootAttributes: Attributes = {}
 
-  private scope: Scope = { parent: this.body, sourceName: null, namespace: null, isInLink: false }
+  private scope: Scope = { parent: this.body, sourceName: null, namespace: null, excludedNames: [] }
   private readonly outerScopes: Scope[] = []
-  private readonly ids = new Set<string>()
+  private readonly references = new AttributeReferences()
   /** Undecoded, because a chunk of input may end inside an entity. */
   private pendingText = ""
   private isInCdata = false
@@ -78,6 +79,8 @@ export class TreeBuilder implements Partial<Handler> {
 
   onend(): void {
     this.flushText()
+    this.references.removeDanglingReferences()
+    this.references.declareMissingPrefixes(this.rootAttributes)
   }
 
   private openElement(name: string, attributes: Attributes, parent: ContentElement): void {
@@ -106,9 +109,11 @@ export class TreeBuilder implements Partial<Handler> {
   private openUnwrappedElement(name: string, source: Attributes, parent: ContentElement): void {
     const attributes = normalizeAttributes(name, source)
     if (name === "html" && this.outerScopes.length === 1) {
-      this.rootAttributes = this.claimId(attributes)
+      this.references.register(attributes)
+      this.rootAttributes = attributes
     } else if (name === "body" && parent === this.body && parent.children.every(isWhitespace)) {
-      parent.attributes = this.claimId(attributes)
+      this.references.register(attributes)
+      parent.attributes = attributes
       parent.children = []
     } else if (name !== "head" && attributes.id !== undefined) {
       this.appendElement(parent, createAnchor(attributes.id))
@@ -117,8 +122,8 @@ export class TreeBuilder implements Partial<Handler> {
   }
 
   private openHtmlElement(name: string, source: Attributes, parent: ContentElement): void {
-    const isNestedLink = name === "a" && this.scope.isInLink
-    const element = createHtmlElement(isNestedLink ? "span" : name, source, parent.name)
+    const { excludedNames } = this.scope
+    const element = createHtmlElement(excludedNames.includes(name) ? getGenericName(name) : name, source, parent.name)
     const anchorName = name === "a" ? source.name : undefined
     if (anchorName && anchorName !== element.attributes.id) {
       if (element.attributes.id === undefined) element.attributes.id = anchorName
@@ -131,26 +136,18 @@ export class TreeBuilder implements Partial<Handler> {
     }
     this.enterScope(element)
     this.scope.sourceName = name
-    this.scope.isInLink ||= name === "a"
+    const excludedDescendants = EXCLUDED_DESCENDANTS.get(element.name)
+    if (excludedDescendants) this.scope.excludedNames = excludedNames.concat(excludedDescendants)
   }
 
   private enterScope(parent: ContentElement | null): void {
-    this.scope = { parent, sourceName: null, namespace: this.scope.namespace, isInLink: this.scope.isInLink }
+    this.scope = { parent, sourceName: null, namespace: this.scope.namespace, excludedNames: this.scope.excludedNames }
   }
 
   private appendElement(parent: ContentElement, element: ContentElement): ContentElement {
-    this.claimId(element.attributes)
+    this.references.register(element.attributes)
     parent.children.push(element)
     return element
-  }
-
-  /** A link resolves to the first element with an id, so removing the id from later ones breaks no link. */
-  private claimId(attributes: Attributes): Attributes {
-    const { id } = attributes
-    if (id === undefined) return attributes
-    if (this.ids.has(id)) delete attributes.id
-    else this.ids.add(id)
-    return attributes
   }
 
   private endsWithBreak({ children }: ContentElement): boolean {
