@@ -60,7 +60,7 @@ export async function translateBody(body: string, { engine = (text) => text, ...
   }
 }
 
-export type ParseEvent =
+type ParseEvent =
   | { type: "start"; name: string; namespace: string; attributes: Record<string, string> }
   | { type: "end" }
   | { type: "text"; text: string }

@@ -1,12 +1,9 @@
 import { CJK_RANGES, UNSPACED_SCRIPT_RANGES } from "../language"
 
-/** Regular expression source for a letter, mark or digit of a script that separates words by spaces. */
-export const WORD_CHARACTER = `(?:(?![${UNSPACED_SCRIPT_RANGES}])[\\p{L}\\p{M}\\p{N}])`
-
 const LETTER_PATTERN = /\p{L}/u
 const LETTERS_PATTERN = /\p{L}/gu
 const UPPERCASE_PATTERN = /\p{Lu}/u
-const WORD_CHARACTER_PATTERN = new RegExp(WORD_CHARACTER, "u")
+const WORD_CHARACTER_PATTERN = new RegExp(`(?![${UNSPACED_SCRIPT_RANGES}])[\\p{L}\\p{M}\\p{N}]`, "u")
 const UNSPACED_SCRIPT_PATTERN = new RegExp(`[${UNSPACED_SCRIPT_RANGES}]`, "u")
 const CJK_LINE_WRAP_PATTERN = new RegExp(`([${CJK_RANGES}“”‘’…—])[ \\t]*\\n[ \\t\\n]*(?=[${CJK_RANGES}“”‘’…—])`, "gu")
 const CJK_PATTERN = /[\u3000-\u9FFF]/
@@ -28,6 +25,7 @@ export function isUppercase(character: string): boolean {
   return UPPERCASE_PATTERN.test(character)
 }
 
+/** A letter, mark or digit of a script that separates words by spaces. */
 export function isWordCharacter(character: string): boolean {
   return WORD_CHARACTER_PATTERN.test(character)
 }

@@ -10,7 +10,7 @@ import {
   prependStyle,
 } from "./content-tree"
 import { BLOCK_NAMES, createNameSet, EMPHASIS_NAMES, HEADING_NAMES, INLINE_NAMES } from "./element-names"
-import { MEDIA_NAMES, renameElement } from "./html-element"
+import { renameElement } from "./html-element"
 
 const TRANSPARENT_NAMES = createNameSet("a audio del ins video")
 const INLINE_ONLY_NAMES = createNameSet("code kbd pre rb rp rt rtc ruby samp summary var")
@@ -42,21 +42,46 @@ function wrapChildren(
   parent.children = children
 }
 
-function createRepairedBlock(name: string, children: ContentNode[]): ContentElement {
-  const element = createBlock(name, children)
-  repairContentModel(element)
-  return element
-}
-
 function getChildElements(parent: ContentElement): ContentElement[] {
   return parent.children.filter((child) => typeof child !== "string")
+}
+
+function repairList(list: ContentElement): void {
+  wrapChildren(
+    list,
+    ({ name }) => name === "li",
+    (nodes) => createBlock("li", nodes, { style: "display:block" }),
+  )
+}
+
+function repairRow(row: ContentElement): ContentElement {
+  wrapChildren(
+    row,
+    ({ name }) => name === "td" || name === "th",
+    (nodes) => createBlock("td", nodes),
+  )
+  return row
+}
+
+function repairRowGroup(group: ContentElement): ContentElement {
+  wrapChildren(
+    group,
+    ({ name }) => name === "tr",
+    (nodes) => repairRow(createBlock("tr", nodes)),
+  )
+  return group
+}
+
+function repairColumnGroup(group: ContentElement): void {
+  group.children = group.children.filter((child) => hasName(child, "col"))
+  if (group.children.length > 0) delete group.attributes.span
 }
 
 function repairTable(table: ContentElement): void {
   wrapChildren(
     table,
     ({ name }) => name === "col" || TABLE_CHILD_ORDER.includes(name),
-    (nodes) => createRepairedBlock("tbody", nodes),
+    (nodes) => repairRowGroup(createBlock("tbody", nodes)),
   )
   wrapChildren(
     table,
@@ -105,7 +130,15 @@ function repairDetails(details: ContentElement): void {
   if (!hasName(first, "summary")) renameElement(details, "div")
 }
 
-function repairBareRuby(ruby: ContentElement): void {
+/** Without a source in the book, only the fallback content remains. */
+function repairMedia(media: ContentElement): void {
+  if (media.attributes.src !== undefined || media.children.some((child) => hasName(child, "source"))) return
+  media.children = media.children.filter((child) => !hasName(child, "track"))
+  renameElement(media, "span")
+}
+
+function repairRuby(ruby: ContentElement): void {
+  if (getChildElements(ruby).some(isAnnotation)) return
   for (const element of [ruby, ...ruby.children]) {
     if (hasName(element, "ruby") || hasName(element, "rb")) renameElement(element, "span")
   }
@@ -163,57 +196,27 @@ export function selectSwitchBranch(element: ContentElement): void {
   element.children = selected ? [selected] : []
 }
 
+const REPAIRS_BY_NAME = new Map<string, (element: ContentElement) => void>([
+  ["audio", repairMedia],
+  ["colgroup", repairColumnGroup],
+  ["details", repairDetails],
+  ["dl", repairDescriptionList],
+  ["figure", repairFigure],
+  ["hgroup", repairHeadingGroup],
+  ["ol", repairList],
+  ["pre", removeLeadingNewlines],
+  ["ruby", repairRuby],
+  ["table", repairTable],
+  ["tbody", repairRowGroup],
+  ["tfoot", repairRowGroup],
+  ["thead", repairRowGroup],
+  ["tr", repairRow],
+  ["ul", repairList],
+  ["video", repairMedia],
+])
+
 /** Makes the children of `element`, which are already repaired, valid in it. */
 export function repairContentModel(element: ContentElement): void {
-  switch (element.name) {
-    case "ol":
-    case "ul":
-      return wrapChildren(
-        element,
-        ({ name }) => name === "li",
-        (nodes) => createBlock("li", nodes, { style: "display:block" }),
-      )
-    case "tbody":
-    case "tfoot":
-    case "thead":
-      return wrapChildren(
-        element,
-        ({ name }) => name === "tr",
-        (nodes) => createRepairedBlock("tr", nodes),
-      )
-    case "tr":
-      return wrapChildren(
-        element,
-        ({ name }) => name === "td" || name === "th",
-        (nodes) => createBlock("td", nodes),
-      )
-    case "colgroup":
-      element.children = element.children.filter((child) => hasName(child, "col"))
-      if (element.children.length > 0) delete element.attributes.span
-      return
-    case "table":
-      return repairTable(element)
-    case "dl":
-      return repairDescriptionList(element)
-    case "hgroup":
-      return repairHeadingGroup(element)
-    case "figure":
-      return repairFigure(element)
-    case "audio":
-    case "video":
-      // Without a source in the book, only the fallback content remains.
-      if (element.attributes.src === undefined && !element.children.some((child) => hasName(child, "source"))) {
-        element.children = element.children.filter((child) => !hasName(child, "track"))
-        renameElement(element, "span")
-      }
-      break
-    case "details":
-      return repairDetails(element)
-    case "ruby":
-      if (!element.children.some((child) => typeof child !== "string" && isAnnotation(child))) repairBareRuby(element)
-      break
-    case "pre":
-      removeLeadingNewlines(element)
-  }
-  if (!MEDIA_NAMES.has(element.name) && element.children.some(isBlock)) repairBlockChildren(element)
+  REPAIRS_BY_NAME.get(element.name)?.(element)
+  if (element.children.some(isBlock)) repairBlockChildren(element)
 }

@@ -7,7 +7,7 @@ interface CompiledTerm {
   targetText: string | null
 }
 
-export interface TermSubstitution {
+interface TermSubstitution {
   /** In the stored form. */
   text: string
   /** The text that replaces each new placeholder, by its number. */

@@ -29,7 +29,7 @@ const REQUIRED_PARENTS = new Map(
 )
 
 /** They are valid among inline content, but their fallback text is no part of the surrounding sentence. */
-export const MEDIA_NAMES = createNameSet("audio source track video")
+const MEDIA_NAMES = createNameSet("audio source track video")
 
 /** The elements that are not valid at any depth inside an element. */
 export const EXCLUDED_DESCENDANTS = new Map(

@@ -74,7 +74,7 @@ function findCommonSubsequence(rows: string[], columns: string[]): [number, numb
 /** `start` attaches a position to the text after it, and `end` to the text before it. */
 export type Affinity = "start" | "end"
 
-export interface MappedOffset {
+interface MappedOffset {
   offset: number
   /** False if the offset is an estimate inside text that differs. */
   isExact: boolean
