@@ -1,7 +1,8 @@
 import { FakeTranslationEngine } from "@dev/fakes/fake-translation-engine"
 import { openNodeConnection } from "@dev/node/node-database"
 import { createNodeServices } from "@dev/node/node-services"
-import type { Book } from "@/db/book-repository"
+import { expect } from "@playwright/test"
+import { type Book, findBook } from "@/db/book-repository"
 import { READER_THEMES } from "@/design/reader-themes"
 import { importBook } from "@/domain/library/import-book"
 import { openBook } from "@/domain/reading/open-book"
@@ -81,6 +82,7 @@ export class PageHarness {
   async translateBook(): Promise<void> {
     await startTranslation(this.runtime, this.book.id)
     await this.runtime.translationQueue.waitUntilIdle()
+    expect(await findBook(this.runtime.database, this.book.id)).toMatchObject({ status: "translated" })
   }
 
   /** A new page and a new session, which knows only what the database holds. */

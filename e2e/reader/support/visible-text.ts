@@ -25,7 +25,7 @@ export function readVisibleText(): VisibleText {
   for (const part of document.querySelectorAll(".part:is([data-state=current], [data-state=adjacent])")) {
     const { top, bottom } = part.getBoundingClientRect()
     const body = part.shadowRoot?.querySelector("body") ?? part
-    const isOnScreen = (rect: DOMRect): boolean => rect.width > 0 && rect.right > left + 1 && rect.left < right - 1
+    const isOnScreen = (rect: DOMRect): boolean => rect.height > 0 && rect.right > left + 1 && rect.left < right - 1
     // A glyph's box may overhang a tight line by a quarter of its height.
     const isClipped = (rect: DOMRect, tolerance = rect.height / 4): boolean =>
       rect.left < left - 1 || rect.right > right + 1 || rect.top < top - tolerance || rect.bottom > bottom + tolerance
@@ -38,7 +38,9 @@ export function readVisibleText(): VisibleText {
       for (const { 0: character, index } of node.data.matchAll(/\S/gu)) {
         range.setStart(node, index)
         range.setEnd(node, index + character.length)
-        const rect = [...range.getClientRects()].findLast(({ width }) => width > 1)
+        const rects = [...range.getClientRects()]
+        // WebKit can report the last character of a line without a width.
+        const rect = rects.findLast(({ width }) => width > 1) ?? rects[0]
         if (!rect || !isOnScreen(rect)) continue
         result.text += character
         if (isClipped(rect)) result.clippedText += character

@@ -11,7 +11,7 @@ import { LoadingPage } from "./book-page"
 import { LeaveButton } from "./leave-button"
 import { Reader } from "./reader"
 import { useOpenedBook } from "./use-opened-book"
-import { useReaderTheme } from "./use-reader-theme"
+import { ReaderThemeContext, useSelectedTheme } from "./use-reader-theme"
 
 function parseLocation(spineIndex?: string, segmentOrder = "0"): BookLocation | null {
   const location = { spineIndex: Number(spineIndex), segmentOrder: Number(segmentOrder), characterOffset: 0 }
@@ -54,12 +54,14 @@ function ReaderContent(): ReactNode {
 }
 
 export function ReaderScreen(): ReactNode {
-  const theme = useReaderTheme()
+  const theme = useSelectedTheme()
   return (
-    <PaletteProvider palette={theme.palette}>
-      <View className="flex-1 overflow-hidden" style={{ backgroundColor: theme.page }}>
-        <ReaderContent />
-      </View>
-    </PaletteProvider>
+    <ReaderThemeContext value={theme}>
+      <PaletteProvider palette={theme.palette}>
+        <View className="flex-1 overflow-hidden" style={{ backgroundColor: theme.page }}>
+          <ReaderContent />
+        </View>
+      </PaletteProvider>
+    </ReaderThemeContext>
   )
 }

@@ -9,6 +9,7 @@
     color: inherit !important;
     -webkit-text-fill-color: currentColor !important;
     background: none !important;
+    text-emphasis-color: currentColor !important;
     text-shadow: none !important;
     font-family: inherit !important;
     font-size: inherit !important;
@@ -75,6 +76,7 @@
 
   math {
     font-family: math !important;
+    font-size: calc(1rem * var(--reader-formula-scale, 1)) !important;
     line-height: normal !important;
   }
 
@@ -100,6 +102,7 @@
     height: auto !important;
     max-height: none !important;
     overflow: visible !important;
+    text-wrap-mode: wrap !important;
   }
 
   :where(:not([data-segment] *, svg *, math, math *, pre, code)) {
@@ -183,6 +186,20 @@
     filter: var(--reader-image-filter);
   }
 
+  html[data-single-image] {
+    display: grid !important;
+    grid-template-columns: 100%;
+    align-content: center;
+    height: var(--reader-page-height) !important;
+    text-align: center;
+  }
+
+  html[data-single-image] * {
+    margin-block: 0 !important;
+    padding-block: 0 !important;
+    line-height: 0 !important;
+  }
+
   img[width][height] {
     height: auto;
   }
@@ -205,8 +222,14 @@
 
   td,
   th {
-    overflow-wrap: anywhere;
+    padding: 0.15em 0.35em;
+    vertical-align: top;
     white-space: normal !important;
+  }
+
+  table[data-wide] {
+    font-size: 0.75rem !important;
+    overflow-wrap: anywhere !important;
   }
 
   /* Passages */
@@ -218,6 +241,7 @@
     float: none !important;
     margin: 0 !important;
     padding: 0 !important;
+    text-align: inherit !important;
     text-indent: inherit !important;
   }
 
@@ -228,6 +252,13 @@
 
   [data-pair] {
     margin-block-end: 1.1em !important;
+    /* Space separates pairs, so a first-line indent is dropped. A hanging indent leaves the property unset. */
+    text-indent: var(--reader-pair-indent) !important;
+  }
+
+  [data-pair] + br,
+  [data-pair] + br + br {
+    display: none !important;
   }
 
   [data-pair="short"] {
@@ -238,6 +269,16 @@
   [data-pair] > .twinleaf-translation {
     margin-block-start: 0.35em !important;
     opacity: 0.6 !important;
+  }
+
+  /* The accent colour would fall below a contrast of 4.5:1 at that opacity. */
+  [data-pair] > .twinleaf-translation a[href],
+  a[href] [data-pair] > .twinleaf-translation {
+    color: var(--reader-text-color) !important;
+  }
+
+  .twinleaf-translation:not(:lang(ja), :lang(zh), :lang(ko)) * {
+    text-emphasis: none !important;
   }
 
   [data-pair="short"] > .twinleaf-translation {

@@ -1,9 +1,13 @@
 import type { PageSettings } from "../protocol"
 import { computePageGeometry } from "./page-geometry"
 
+/** Justifying a narrower column opens wide gaps between the words. */
+const MIN_JUSTIFIED_WIDTH_EM = 26
+
 /** What the settings and the window size imply for pagination. */
 export interface PageLayout {
   pageWidth: number
+  columnWidth: number
   /** 1 when later pages lie to the right, -1 when they lie to the left. */
   forwardSign: 1 | -1
   isMotionReduced: boolean
@@ -32,6 +36,7 @@ export function applySettings(settings: PageSettings): PageLayout {
     "font-size": `${settings.fontSize}px`,
     "line-spacing": String(settings.lineSpacing),
     direction: settings.direction,
+    justification: geometry.columnWidth >= MIN_JUSTIFIED_WIDTH_EM * settings.fontSize ? "justify" : "start",
     "page-left": `${geometry.left}px`,
     "page-top": `${geometry.top}px`,
     "page-width": `${geometry.pageWidth}px`,
@@ -53,6 +58,7 @@ export function applySettings(settings: PageSettings): PageLayout {
 
   return {
     pageWidth: geometry.pageWidth,
+    columnWidth: geometry.columnWidth,
     forwardSign: settings.direction === "rtl" ? -1 : 1,
     isMotionReduced: settings.isMotionReduced,
     retryLabel: settings.retryLabel,

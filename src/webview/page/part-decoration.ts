@@ -1,6 +1,7 @@
 import type { PagePart } from "../protocol"
 import { findSide } from "./passage-text"
 
+const HEADING_SELECTOR = "h1, h2, h3, h4, h5, h6"
 const MAX_SHORT_PASSAGE_LENGTH = 90
 
 /** Marks what the stylesheet cannot select by itself. */
@@ -20,19 +21,20 @@ export function decoratePassage(passage: Element, retryLabel: string): void {
 export function markPageStarts(part: PagePart, passages: Map<number, Element>): void {
   for (const { segmentOrder, startsPage } of part.sections) {
     if (!startsPage || segmentOrder === part.firstSegmentOrder) continue
-    const block = passages.get(segmentOrder)?.closest("h1, h2, h3, h4, h5, h6, p")
+    // A break here would leave the section's own heading alone at the foot of the previous page.
+    if (passages.get(segmentOrder - 1)?.closest(HEADING_SELECTOR)) continue
+    const block = passages.get(segmentOrder)?.closest(`${HEADING_SELECTOR}, p`)
     const heading = block?.closest("hgroup, header") ?? block
     heading?.setAttribute("data-page-start", "")
   }
 }
 
-/** In a book translated into the opposite direction, the publisher's "left" or "right" meant the start of the line. */
-export function mirrorAlignment(part: PagePart, passages: Map<number, Element>): void {
-  const startSide = part.sourceDirection === "rtl" ? "right" : "left"
-  const blocks = [...passages.values()]
-    .flatMap((passage) => passage.parentElement ?? [])
-    .filter((block) => getComputedStyle(block).textAlign.endsWith(startSide))
-  for (const block of blocks) block.style.setProperty("text-align", "start", "important")
+/** Marks a cover or a plate, which the stylesheet centres on its page. */
+export function markSingleImage(root: ParentNode): void {
+  const body = root.querySelector("body")
+  if (body?.querySelectorAll("img, svg").length === 1 && body.textContent.trim() === "") {
+    body.parentElement?.setAttribute("data-single-image", "")
+  }
 }
 
 export function hideBrokenImages(root: ParentNode): void {

@@ -1,4 +1,5 @@
 import type { PagePart } from "../protocol"
+import { expandFences } from "./publisher-layout"
 
 const EPUB_NAMESPACE = "http://www.idpf.org/2007/ops"
 
@@ -50,6 +51,7 @@ export function parseMarkup(html: string, documentUri: string): DocumentFragment
   const { content } = template
   for (const element of content.querySelectorAll(UNSUPPORTED_ELEMENTS)) element.remove()
   resolveReferences(content, documentUri)
+  expandFences(content)
   for (const element of content.querySelectorAll("[epub\\:type]")) {
     setAttribute(element, "epub:type", element.getAttribute("epub:type") ?? "")
   }

@@ -2,9 +2,10 @@ import type { PagePart } from "../protocol"
 import CONTENT_CSS from "./content.css"
 import type { PageLayout } from "./page-layout"
 import { PageMap } from "./page-map"
-import { decoratePassage, hideBrokenImages, markPageStarts, mirrorAlignment } from "./part-decoration"
+import { decoratePassage, hideBrokenImages, markPageStarts, markSingleImage } from "./part-decoration"
 import { createPartNodes, parseMarkup, waitForResources } from "./part-markup"
 import { getSegmentOrder } from "./passage-text"
+import { adaptContainers, fitWideElements } from "./publisher-layout"
 
 const contentStyleSheet = new CSSStyleSheet()
 contentStyleSheet.replaceSync(CONTENT_CSS)
@@ -29,6 +30,7 @@ export class PartView {
     this.root.append(...createPartNodes(part))
     for (const passage of this.root.querySelectorAll("[data-segment]")) this.registerPassage(passage)
     markPageStarts(part, this.passages)
+    markSingleImage(this.root)
   }
 
   /** Inserts the part, invisible, and resolves when nothing that affects its layout is still loading. */
@@ -37,9 +39,10 @@ export class PartView {
     await Promise.all([waitForResources(this.root), document.fonts.ready])
     hideBrokenImages(this.root)
     this.setState("measuring")
-    if ((this.part.sourceDirection === "rtl") !== this.getLayout().forwardSign < 0) {
-      mirrorAlignment(this.part, this.passages)
-    }
+    const isSourceRtl = this.part.sourceDirection === "rtl"
+    const isMirrored = isSourceRtl === (this.getLayout().forwardSign === 1)
+    const sourceStartSide = isSourceRtl ? "right" : "left"
+    adaptContainers(this.passages.values(), isMirrored ? sourceStartSide : null)
     // Only a layout starts loading the italic and bold faces that the text needs.
     this.element.getBoundingClientRect()
     await document.fonts.ready
@@ -55,6 +58,7 @@ export class PartView {
     const layout = this.getLayout()
     if (this.pageMap?.layoutKey !== layout.key) {
       if (this.element.dataset.state === "hidden") this.setState("measuring")
+      fitWideElements(this.root, layout.columnWidth)
       this.pageMap = new PageMap(this, layout)
     }
     return this.pageMap
