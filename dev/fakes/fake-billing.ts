@@ -14,7 +14,7 @@ export interface FakeBillingSettings {
   delayMs: number
 }
 
-export const DEFAULT_BILLING_SETTINGS: FakeBillingSettings = {
+const DEFAULT_BILLING_SETTINGS: FakeBillingSettings = {
   localizedPrice: "$9.99",
   isOwned: false,
   purchaseOutcome: "success",

@@ -9,7 +9,7 @@ export interface FakeSpeechSettings {
   isFailing: boolean
 }
 
-export const DEFAULT_SPEECH_SETTINGS: FakeSpeechSettings = {
+const DEFAULT_SPEECH_SETTINGS: FakeSpeechSettings = {
   missingVoices: [],
   utteranceDurationMs: 2000,
   isFailing: false,

@@ -33,7 +33,7 @@ export interface FakeEngineSettings {
   failureCode: EngineErrorCode | null
 }
 
-export const DEFAULT_ENGINE_SETTINGS: FakeEngineSettings = {
+const DEFAULT_ENGINE_SETTINGS: FakeEngineSettings = {
   provider: "apple",
   pairStatus: "installed",
   missingLanguages: [],

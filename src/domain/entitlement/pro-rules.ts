@@ -37,7 +37,3 @@ export function findMissingExportFeature({ mode, freeExportsUsed }: ExportReques
   if (mode === "bilingual") return "bilingual"
   return freeExportsUsed < FREE_EXPORT_LIMIT ? null : "exports"
 }
-
-export function canExport(request: ExportRequest, isPro: boolean): boolean {
-  return findMissingExportFeature(request, isPro) === null
-}

@@ -17,7 +17,7 @@ import { TimeEstimator } from "./time-estimator"
 import { type TranslationSession, translateLabels, translateSegments } from "./translate-segments"
 
 const BATCH_SIZE = 20
-export const INTERRUPTION_DELAY_MS = 500
+const INTERRUPTION_DELAY_MS = 500
 
 export type JobContext = Pick<DomainContext, "database" | "events" | "translationEngine" | "diagnostics">
 

@@ -3,7 +3,7 @@ import { playSuccessHaptic } from "@/components/haptics"
 import { buyPro, loadProduct, restorePro } from "@/domain/entitlement/entitlement"
 import { useRuntime } from "@/store/runtime-context"
 
-export type CheckoutAction = "buy" | "restore"
+type CheckoutAction = "buy" | "restore"
 
 export type CheckoutNotice = "cancelled" | "pending" | "nothing_to_restore" | "error" | "store_unreachable"
 
