@@ -7,9 +7,7 @@ import type { Edition } from "./writer-types"
 import { serializeElement, XML_DECLARATION } from "./xml-writer"
 
 export interface OutputItem {
-  /** An entry path, or the URL of a remote item. */
   path: string
-  isRemote?: boolean
   mediaType: string
   properties: string[]
 }
@@ -46,10 +44,10 @@ export function serializePackageDocument(
   const idsByPath = new Map(items.map(({ path }, index) => [path, `item-${index + 1}`]))
   const findId = (predicate: (item: OutputItem) => boolean): string | undefined =>
     idsByPath.get(items.find(predicate)?.path ?? "")
-  const itemElements = items.map(({ path, isRemote, mediaType, properties }) =>
+  const itemElements = items.map(({ path, mediaType, properties }) =>
     serializeElement("item", {
       id: idsByPath.get(path),
-      href: isRemote ? path : createRelativeHref(source.path, path),
+      href: createRelativeHref(source.path, path),
       "media-type": mediaType,
       properties: joinProperties(properties),
     }),

@@ -14,24 +14,14 @@ export interface LinkableDocument {
   elementIds: Set<string>
 }
 
-const SAFE_URL_PATTERN = /^(?:(?:https?|ftp):\/\/[^/?#\s]|(?:mailto|tel|urn|doi|geo|news|irc|sms):.)/i
-/** Not allowed in a URL. A "%" that starts an escape is. */
-const INVALID_URL_CHARACTER_PATTERN = /[\s"<>[\]\\^`{|}]|%(?![\da-f]{2})/gi
-
-/** Null when `href` has no host or an unknown scheme, such as a path on the author's computer. */
-export function repairExternalUrl(href: string): string | null {
-  const url = href.trim().replace(/^\/\//, "https://")
-  if (!SAFE_URL_PATTERN.test(url)) return null
-  const [address = "", ...fragments] = url.replace(INVALID_URL_CHARACTER_PATTERN, encodeURIComponent).split("#")
-  return fragments.length > 0 ? `${address}#${fragments.join("%23")}` : address
-}
+/** Normalization has checked the scheme and the characters, but not that an address follows. */
+const EXTERNAL_URL_PATTERN = /^(?:\w+:\/\/[^/?#]|(?:mailto|tel):.)/i
 
 /** Turns the source's references into exact ones, and records what they refer to. */
 export class ReferenceResolver {
   /** Output paths of the documents that a hyperlink or the navigation points to. */
   readonly linkedPaths = new Set<string>()
   readonly referencedEntries = new Map<string, ArchiveEntry>()
-  readonly remoteMediaUrls = new Set<string>()
 
   /** `documents` is keyed by the path of the source's entry. */
   constructor(
@@ -50,7 +40,7 @@ export class ReferenceResolver {
   /** Null when the hyperlink leads nowhere. */
   repairLink(basePath: string, href: string): string | null {
     const resolved = resolveHref(basePath, href)
-    if (!resolved) return repairExternalUrl(href)
+    if (!resolved) return EXTERNAL_URL_PATTERN.test(href) ? href : null
     const target = this.findLinkTarget(resolved.path, resolved.fragment)
     if (!target) return null
     if (target.path !== basePath) return createRelativeHref(basePath, target.path, target.fragment)
@@ -66,12 +56,5 @@ export class ReferenceResolver {
     this.referencedEntries.set(entry.path, entry)
     // A query, as in the "font.eot?#iefix" idiom, is not valid in an archive.
     return createRelativeHref(basePath, entry.path, url.includes("?") ? null : resolveHref(basePath, url)?.fragment)
-  }
-
-  /** Audio and video are the only resources that may stay remote. */
-  repairMediaUrl(basePath: string, url: string): string | null {
-    const remoteUrl = /^https?:/.test(url) ? repairExternalUrl(url) : null
-    if (remoteUrl) this.remoteMediaUrls.add(remoteUrl.replace(/#.*/, ""))
-    return remoteUrl ?? this.repairResourceUrl(basePath, url)
   }
 }

@@ -63,9 +63,6 @@ export async function writeResources(context: WriterContext, writtenPaths: Set<s
     items.push({ path, mediaType, properties: path === coverEntry?.path ? ["cover-image"] : [] })
     progress.startEntry(entry)(1)
   }
-  for (const url of references.remoteMediaUrls) {
-    items.push({ path: url, isRemote: true, mediaType: getMediaType(url, "audio/mpeg"), properties: [] })
-  }
 
   const fontPaths = [...obfuscatedFonts.keys()].filter((path) => entries.has(path))
   if (fontPaths.length > 0) await output.addEntry("META-INF/encryption.xml", serializeEncryption(fontPaths))

@@ -17,6 +17,22 @@ test.each([
   expect(rewriteStylesheet(css, OPTIONS)).toBe(expectedCss)
 })
 
+test.each([
+  ["an indent and a gap", "p { margin-top: 2em; margin-left: 1em }", "p{margin-left:2em;margin-bottom:1em}"],
+  ["a shorthand", "p { padding: 1px 2px }", "p{padding:2px 1px 2px 1px}"],
+  ["a line length", "p { max-height: 20em }", "p{max-width:20em}"],
+  ["no size of an image", "p img { width: 1em }", "p img{width:1em}"],
+  ["no size of the root", "body { height: 28em }", "body{}"],
+])("rotates %s under a vertical root", (_, css, expectedCss) => {
+  expect(rewriteStylesheet(`html { writing-mode: vertical-rl } ${css}`, OPTIONS)).toBe(`html{}\n${expectedCss}`)
+})
+
+test("rotates only the rules under a vertical class", () => {
+  const css = ".v { writing-mode: vertical-rl } .v p { margin-top: 1em } .h p { margin-top: 1em }"
+
+  expect(rewriteStylesheet(css, OPTIONS)).toBe(".v{}\n.v p{margin-left:1em}\n.h p{margin-top:1em}")
+})
+
 test("keeps flex-direction", () => {
   expect(rewriteStylesheet("p { flex-direction: column }", OPTIONS)).toBe("p{flex-direction:column}")
 })

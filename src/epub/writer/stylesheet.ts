@@ -1,6 +1,7 @@
 import type { Atrule, CssNode, Declaration, List, Value } from "css-tree"
 import generate from "css-tree/generator"
 import parse from "css-tree/parser"
+import { mirrorDeclaration, rotateVerticalRules } from "./layout-mapping"
 
 export interface StyleOptions {
   /** The side on which the source's lines start, when the target's lines start on the other one. */
@@ -16,27 +17,6 @@ const SOURCE_LAYOUT_PROPERTY_PATTERN =
 const VALID_PROPERTY_PATTERN = /^[\w-]+$/
 /** The output is always UTF-8, and reading systems have no page margin boxes. */
 const REMOVED_RULE_PATTERN = /^(?:charset$|(?:top|bottom|left|right)-)/
-const SIDE_PROPERTY_PATTERN = /^(?:margin|padding|border)-(?:left|right)/
-
-function swapSide(text: string): string {
-  return text.replace(/left|right/, (side) => (side === "left" ? "right" : "left"))
-}
-
-function mirrorDeclaration(declaration: Declaration, value: Value, startSide: "left" | "right"): void {
-  const property = declaration.property.toLowerCase()
-  if (SIDE_PROPERTY_PATTERN.test(property)) declaration.property = swapSide(property)
-  const [top, right, bottom, left] = value.children.toArray()
-  if (/^(?:margin|padding)$/.test(property) && top && right && bottom && left) {
-    value.children.fromArray([top, left, bottom, right])
-  }
-  const keyword = value.children.first
-  if (keyword?.type !== "Identifier") return
-  const side = keyword.name.toLowerCase()
-  if (side !== "left" && side !== "right") return
-  // A logical value suits both passages of a bilingual book, which have opposite directions.
-  if (property === "text-align") keyword.name = side === startSide ? "start" : "end"
-  if (property === "float" || property === "clear") keyword.name = swapSide(side)
-}
 
 function repairUrlNode(node: CssNode, options: StyleOptions): boolean {
   if (node.type === "Function") return node.children.toArray().every((child) => repairUrlNode(child, options))
@@ -120,6 +100,7 @@ function repairNodes(nodes: List<CssNode>, options: StyleOptions): List<CssNode>
 function rewriteNodes(css: string, context: "stylesheet" | "declarationList", options: StyleOptions): string[] {
   const root = parse(css, { context, parseCustomProperty: true })
   if (root.type !== "StyleSheet" && root.type !== "DeclarationList") return []
+  rotateVerticalRules(root.children.toArray().filter((node) => node.type === "Rule"))
   return repairNodes(root.children, options)
     .toArray()
     .map((node) => generate(node))

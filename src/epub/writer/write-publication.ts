@@ -63,12 +63,7 @@ async function writeDocument(context: WriterContext, document: OutputDocument): 
   const repairer = new MarkupRepairer(path, references, mirroredStartSide)
   const content = await encodeDocument(document, edition, repairer, yieldIfDue)
   await output.addEntry(getOutputPath(path), content, { onProgress })
-  const { properties } = document.shell
-  return {
-    path,
-    mediaType: XHTML_MEDIA_TYPE,
-    properties: repairer.hasRemoteMedia ? [...properties, "remote-resources"] : properties,
-  }
+  return { path, mediaType: XHTML_MEDIA_TYPE, properties: document.shell.properties }
 }
 
 /** A nav document in the spine remains a chapter, and the generated one gets another path. */
