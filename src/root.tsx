@@ -15,6 +15,9 @@ void SplashScreen.preventAutoHideAsync()
 
 const routeContext = require.context("./app", true, /\.tsx?$/)
 
+/** Android can recreate the activity, and so mount Root again, while the JavaScript runtime and its jobs live on. */
+let startup: Promise<Application> | null = null
+
 interface RootProps {
   createServices: () => Promise<Services>
   /** Rendered beside the screens, with access to the runtime. */
@@ -27,12 +30,12 @@ export function Root({ createServices, children }: RootProps): ReactNode {
 
   useEffect(() => {
     if (application !== "starting") return SplashScreen.hide()
-    createServices()
-      .then(startApplication)
-      .then(setApplication, (error: unknown) => {
-        console.error("Startup failed", error)
-        setApplication("failed")
-      })
+    startup ??= createServices().then(startApplication)
+    startup.then(setApplication, (error: unknown) => {
+      console.error("Startup failed", error)
+      startup = null
+      setApplication("failed")
+    })
   }, [application, createServices])
 
   return (
