@@ -4,7 +4,7 @@ import type { PassageLocation } from "@/db/passage-repository"
 import { normalizeSpacing } from "@/epub/content/characters"
 import type { PassageSide } from "@/webview/protocol"
 import type { DomainContext } from "../domain-context"
-import { translateLabels } from "../translation/translate-segments"
+import { translateTexts } from "../translation/translate-segments"
 
 export interface WordSelection extends PassageLocation {
   side: PassageSide
@@ -40,9 +40,7 @@ export async function lookUpWord(
   if (status !== "installed") return { status }
 
   const glossary = side === "original" ? await listGlossaryTerms(database, book.id) : []
-  const [result] = await translateLabels({ translationEngine, ...direction, glossary }, [
-    { rowId: 0, originalText: text },
-  ])
-  if (!result?.translatedText) throw new Error(`no translation for a text of length ${text.length}`)
-  return { status: "translated", translation: result.translatedText }
+  const [translation] = await translateTexts({ translationEngine, ...direction, glossary }, [text])
+  if (!translation) throw new Error(`no translation for a text of length ${text.length}`)
+  return { status: "translated", translation }
 }
