@@ -20,8 +20,18 @@ function extractLetters(text: string): string {
   return text.replace(/\P{L}/gu, "")
 }
 
+/** A few words of the French sample's first page, for word lookup. */
+const WORD_PAIRS: TextPair[] = [
+  ["mardi", "Tuesday"],
+  ["manteau", "coat"],
+  ["clé", "key"],
+  ["notaire", "notary"],
+  ["poules", "hens"],
+  ["marées", "tides"],
+]
+
 const ENGLISH_BY_SOURCE_LETTERS = new Map(
-  SAMPLE_STORIES.flatMap(listTextPairs).map(([source, english]) => [
+  [...SAMPLE_STORIES.flatMap(listTextPairs), ...WORD_PAIRS].map(([source, english]) => [
     extractLetters(source.replace(RUBY_ANNOTATION, "").replace(TAG, "")),
     english,
   ]),

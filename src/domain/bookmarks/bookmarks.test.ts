@@ -39,8 +39,14 @@ test.each([
   [-5, "She opened the blue suitcase."],
   [500, "She opened the blue suitcase."],
 ])("takes the excerpt at characterOffset %d from the current translation", async (characterOffset, expectedExcerpt) => {
-  const { context, book } = await createFrenchBook(CHAPTERS)
+  const { context, book } = await createFrenchBook(["<p>Elle ouvrit la valise.</p>"])
   await editPassage(context, book.id, createLocation(), "She opened the blue suitcase.")
 
   expect(await loadBookmarkExcerpt(context, book.id, createLocation(0, 0, characterOffset))).toBe(expectedExcerpt)
+})
+
+test("continues the excerpt with the following passages", async () => {
+  const { context, book } = await createFrenchBook(CHAPTERS, { isTranslated: false })
+
+  expect(await loadBookmarkExcerpt(context, book.id, createLocation(0, 1))).toBe("Elle était vide. La mer monta.")
 })

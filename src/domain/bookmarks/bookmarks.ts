@@ -1,9 +1,12 @@
 import { insertBookmark } from "@/db/bookmark-repository"
-import { findNearestPassage } from "@/db/passage-repository"
+import { listPassages } from "@/db/passage-repository"
 import type { BookLocation } from "@/db/reading-repository"
 import type { DomainContext } from "../domain-context"
 import { getVisibleTexts } from "../passages/visible-texts"
 import { truncateStart } from "../search/excerpts"
+
+/** A page often starts with a heading or the last words of a paragraph, which alone say little. */
+const EXCERPT_PASSAGE_COUNT = 3
 
 export function addBookmark(
   { database, createUuid }: Pick<DomainContext, "database" | "createUuid">,
@@ -24,9 +27,10 @@ export async function loadBookmarkExcerpt(
   bookId: string,
   location: BookLocation,
 ): Promise<string> {
-  const passage = await findNearestPassage(database, bookId, location, 1)
-  const [visibleText] = passage ? getVisibleTexts(passage, "translation") : []
-  if (!visibleText) return ""
-  const offset = location.characterOffset < visibleText.text.length ? location.characterOffset : 0
-  return truncateStart(visibleText.text, offset).replaceAll("\n", " ")
+  const passages = await listPassages(database, bookId, location, EXCERPT_PASSAGE_COUNT)
+  const [first = "", ...following] = passages.flatMap((passage) =>
+    getVisibleTexts(passage, "translation").map(({ text }) => text),
+  )
+  const offset = location.characterOffset < first.length ? location.characterOffset : 0
+  return [truncateStart(first, offset), ...following].join(" ").replaceAll("\n", " ")
 }

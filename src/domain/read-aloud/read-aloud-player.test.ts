@@ -65,6 +65,15 @@ test("speaks an untranslated passage in the source language's voice", async () =
   expect(listSpokenTexts()).toEqual(["fr-FR La mer monte."])
 })
 
+test("speaks a foreign passage in its own voice, or else in the book's", async () => {
+  const chapters = ['<p lang="de">Guten Morgen.</p><p lang="la">Alea iacta est.</p>']
+  const { player, listSpokenTexts } = await createPlayer({ chapters, isTranslated: false })
+
+  await player.playFrom(createLocation())
+
+  expect(listSpokenTexts()).toEqual(["de-DE Guten Morgen.", "fr-FR Alea iacta est."])
+})
+
 test("locates the sentences of a bilingual pair as the reader does", async () => {
   const { player, locations } = await createPlayer({ mode: "bilingual", isPro: true })
 

@@ -2,6 +2,7 @@ import type { Book } from "@/db/book-repository"
 import { findNearestPassage } from "@/db/passage-repository"
 import type { BookLocation } from "@/db/reading-repository"
 import type { ReadingMode } from "@/epub/content/content-types"
+import type { Voice } from "@/services/speech"
 import type { DomainContext } from "../domain-context"
 import { resolveMode } from "../passages/visible-texts"
 import { listUtterances, type Utterance } from "./utterances"
@@ -18,6 +19,14 @@ export interface PlayerOptions {
   onUtterance: (utterance: Utterance) => void
   /** Playback has stopped. A missing voice is a MissingVoiceError. */
   onError: (error: unknown) => void
+}
+
+/** A single foreign passage without a voice of its own must not stop the book. */
+function selectVoice(voices: Voice[], utterance: Utterance, deviceLanguages: string[]): Voice {
+  const { language, passageLanguage = language } = utterance
+  const voice = findVoice(voices, passageLanguage, deviceLanguages) ?? findVoice(voices, language, deviceLanguages)
+  if (!voice) throw new MissingVoiceError(language)
+  return voice
 }
 
 /** Speaks a book sentence by sentence, with the device's offline voices. */
@@ -84,8 +93,7 @@ export class ReadAloudPlayer {
       const mode = await resolveMode(this.context, getMode())
       for (const utterance of listUtterances(passage, book, mode, start)) {
         if (signal.aborted) return "paused"
-        const voice = findVoice(voices, utterance.language, getDeviceLanguages())
-        if (!voice) throw new MissingVoiceError(utterance.language)
+        const voice = selectVoice(voices, utterance, getDeviceLanguages())
         this.location = utterance.location
         onUtterance(utterance)
         if ((await speech.speakText(utterance.text, { voice, rate: getRate() })) === "stopped") return "paused"

@@ -13,6 +13,8 @@ export interface Utterance {
   side: PassageSide
   text: string
   language: string
+  /** The language that the book declares for this passage alone, as for a letter quoted in French. */
+  passageLanguage?: string
 }
 
 /** Every sentence exceeds it, so each becomes a chunk of its own. */
@@ -34,11 +36,18 @@ function createUtterances(
   const isPair = visibleTexts.length === 2
   return visibleTexts.flatMap(({ side, text }) => {
     const language = side === "original" ? sourceLang : targetLang
+    const passageLanguage = side === "original" ? passage.markup.lang : undefined
     let textOffset = 0
     return splitIntoChunks(text, language, CHUNK_LENGTH).map((sentence) => {
       const characterOffset = isPair ? getPairedOffset(side, textOffset, text.length) : textOffset
       textOffset += sentence.length
-      return { location: { spineIndex, segmentOrder, characterOffset }, side, text: sentence.trim(), language }
+      return {
+        location: { spineIndex, segmentOrder, characterOffset },
+        side,
+        text: sentence.trim(),
+        language,
+        passageLanguage,
+      }
     })
   })
 }

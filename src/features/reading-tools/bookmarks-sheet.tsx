@@ -45,7 +45,7 @@ function BookmarkRow({ bookmark }: { bookmark: Bookmark }): ReactNode {
         <AppText weight="600" tone={isCurrent ? "accent" : "text"} numberOfLines={1}>
           {title}
         </AppText>
-        <BookText className="min-h-10" language={targetLang} variant="small" numberOfLines={2}>
+        <BookText language={targetLang} variant="small" numberOfLines={2}>
           {excerpt}
         </BookText>
         <AppText className="pt-0.5" variant="caption" tone="muted">

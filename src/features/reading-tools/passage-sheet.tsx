@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query"
+import { type UseQueryResult, useMutation, useQuery } from "@tanstack/react-query"
 import { type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -9,20 +9,19 @@ import { Sheet } from "@/components/sheet"
 import type { PassageLocation } from "@/db/passage-repository"
 import { loadPassage, type Passage, revertPassage } from "@/domain/passages/passage"
 import { useLanguageName } from "@/i18n/language-names"
-import { useIsPro } from "@/store/entitlement-queries"
 import { useRuntime } from "@/store/runtime-context"
 import { useRequirePro } from "../paywall/use-require-pro"
 import { useReaderBook, useReaderSheet } from "../reader/reader-context"
 import { EngineAttribution } from "../settings/engine-attribution"
 import { BookText } from "./book-text"
 import { PassageEditor } from "./passage-editor"
-import { ButtonRow, LoadingIndicator, Notice, ROW_BUTTON_STYLE, suppressErrorToast, WriteError } from "./sheet-parts"
+import { LoadingIndicator, Notice, suppressErrorToast, WriteError } from "./sheet-parts"
 
-function usePassage(location: PassageLocation, isEnabled: boolean): ReturnType<typeof useQuery<Passage>> {
+function usePassage(location: PassageLocation, isEnabled: boolean): UseQueryResult<Passage> {
   const runtime = useRuntime()
   const { id: bookId } = useReaderBook()
   const query = useQuery({
-    queryKey: ["passage", bookId, location, useIsPro()],
+    queryKey: ["passage", bookId, location],
     queryFn: () => loadPassage(runtime, bookId, location),
     enabled: isEnabled,
     gcTime: 0,
@@ -31,7 +30,8 @@ function usePassage(location: PassageLocation, isEnabled: boolean): ReturnType<t
   useEffect(
     () =>
       runtime.events.subscribe((event) => {
-        if (event.type === "segmentsChanged" && passage && event.segmentIds.includes(passage.id)) void refetch()
+        const isChanged = event.type === "segmentsChanged" && passage && event.segmentIds.includes(passage.id)
+        if (isChanged || event.type === "entitlementChanged") void refetch()
       }),
     [runtime, passage, refetch],
   )
@@ -68,13 +68,7 @@ function PassageSection({ label, language, text, badge, children }: PassageSecti
   )
 }
 
-interface PassageDetailsProps {
-  passage: Passage
-  location: PassageLocation
-  onEdit: () => void
-}
-
-function PassageActions({ passage, location, onEdit }: PassageDetailsProps): ReactNode {
+function RevertButton({ location }: { location: PassageLocation }): ReactNode {
   const { t } = useTranslation()
   const runtime = useRuntime()
   const { id: bookId } = useReaderBook()
@@ -94,24 +88,13 @@ function PassageActions({ passage, location, onEdit }: PassageDetailsProps): Rea
   })
   return (
     <>
-      <ButtonRow>
-        <Button icon="edit" label={t("tools.passage.edit")} style={ROW_BUTTON_STYLE} onPress={onEdit} />
-        {passage.isEdited && (
-          <Button
-            variant="outlined"
-            icon="undo"
-            label={t("tools.passage.revert")}
-            style={ROW_BUTTON_STYLE}
-            onPress={() => revert.mutate()}
-          />
-        )}
-      </ButtonRow>
+      <Button variant="outlined" icon="undo" label={t("tools.passage.revert")} onPress={() => revert.mutate()} />
       <WriteError error={revert.error} />
     </>
   )
 }
 
-function PassageDetails({ passage, location, onEdit }: PassageDetailsProps): ReactNode {
+function PassageDetails({ passage, location }: { passage: Passage; location: PassageLocation }): ReactNode {
   const { t } = useTranslation()
   const { sourceLang, targetLang } = useReaderBook()
   const sheet = useReaderSheet("passage")
@@ -135,12 +118,12 @@ function PassageDetails({ passage, location, onEdit }: PassageDetailsProps): Rea
           {t(passage.state === "error" ? "tools.passage.failed" : "tools.passage.pending")}
         </AppText>
       </PassageSection>
-      <PassageActions passage={passage} location={location} onEdit={onEdit} />
       <PassageSection label={t("tools.passage.original")} language={sourceLang} text={passage.original}>
         <Notice icon="lock" message={t("tools.passage.locked")}>
           <Button variant="tonal" label={t("tools.passage.unlock")} onPress={() => void unlockOriginal()} />
         </Notice>
       </PassageSection>
+      {passage.isEdited && <RevertButton location={location} />}
       <EngineAttribution />
     </>
   )
@@ -153,8 +136,17 @@ export function PassageSheet({ location }: { location: PassageLocation }): React
   const { data: passage, isPending, refetch } = usePassage(location, isOpen)
   return (
     <>
-      <Sheet isOpen={isOpen && !isEditing} onClose={close} title={t("tools.passage.title")}>
-        {passage && <PassageDetails passage={passage} location={location} onEdit={() => setIsEditing(true)} />}
+      <Sheet
+        isOpen={isOpen && !isEditing}
+        onClose={close}
+        title={t("tools.passage.title")}
+        headerTrailing={
+          passage && (
+            <Button variant="text" icon="edit" label={t("tools.passage.edit")} onPress={() => setIsEditing(true)} />
+          )
+        }
+      >
+        {passage && <PassageDetails passage={passage} location={location} />}
         {isPending && <LoadingIndicator />}
         {!passage && !isPending && (
           <Notice icon="error-outline" message={t("common.error.storage_failure")}>

@@ -50,10 +50,3 @@ export function Notice({
     </View>
   )
 }
-
-/** Buttons of equal weight, which wrap when their labels need the room. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row flex-wrap gap-2">{children}</View>
-}
-
-export const ROW_BUTTON_STYLE = { flexGrow: 1 }

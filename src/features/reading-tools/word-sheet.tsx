@@ -19,7 +19,7 @@ import { EngineAttribution } from "../settings/engine-attribution"
 import { useRefreshSavedWords, useSavedWords } from "../words/word-queries"
 import { BookText, ExcerptText } from "./book-text"
 import { LookupStatus, useLookup } from "./lookup-status"
-import { ButtonRow, ROW_BUTTON_STYLE, suppressErrorToast, WriteError } from "./sheet-parts"
+import { suppressErrorToast, WriteError } from "./sheet-parts"
 import { useTools } from "./tool-context"
 import { usePronounce } from "./use-speech"
 
@@ -82,24 +82,24 @@ function WordActions({ selection, translation }: { selection: WordSelection; tra
 
   return (
     <>
-      <ButtonRow>
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant={savedWord ? "tonal" : "filled"}
           icon={savedWord ? "check" : "add"}
           label={t(savedWord ? "tools.word.saved" : "tools.word.save")}
           isDisabled={translation === null}
-          style={ROW_BUTTON_STYLE}
+          style={{ flexGrow: 1 }}
           onPress={() => translation !== null && toggleSaved.mutate(translation)}
         />
         {selection.text.length <= MAX_TERM_LENGTH && (
           <Button
             variant="outlined"
             label={t("tools.word.addToGlossary")}
-            style={ROW_BUTTON_STYLE}
+            style={{ flexGrow: 1 }}
             onPress={() => openTerm.mutate()}
           />
         )}
-      </ButtonRow>
+      </View>
       <WriteError error={toggleSaved.error ?? openTerm.error} />
     </>
   )
