@@ -35,6 +35,7 @@ const pageMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("partEvicted"), partIndex: z.int() }),
   z.object({ type: z.literal("locationChanged"), location: locationSchema }),
   z.object({ type: z.literal("selectionChanged"), selection: selectionSchema }),
+  z.object({ type: z.literal("selectionCleared") }),
   z.object({ type: z.literal("centerTapped") }),
   z.object({ type: z.literal("endReached") }),
   z.object({ type: z.literal("loadFailed") }),

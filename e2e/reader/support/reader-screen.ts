@@ -33,6 +33,8 @@ export class ReaderScreen {
   async setPro(isOwned: boolean): Promise<void> {
     await this.app.configureFakes({ billing: { isOwned }, appState: { isForeground: false } })
     await this.app.configureFakes({ appState: { isForeground: true } })
+    const readEntitlement = () => window.twinleaf.runtime.database.getRows("SELECT is_pro FROM entitlement")
+    await expect.poll(() => this.page.evaluate(readEntitlement)).toEqual([{ is_pro: Number(isOwned) }])
   }
 
   async getFrame(): Promise<Frame> {

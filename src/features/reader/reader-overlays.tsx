@@ -4,13 +4,13 @@ import type { ReactNode } from "react"
 import { BackHandler, Platform } from "react-native"
 import { usePalette } from "@/design/palette-context"
 import { AppearanceSheet } from "@/features/appearance/appearance-sheet"
+import { ToolSheets } from "@/features/reading-tools/tool-overlays"
 import { ReaderChrome } from "./chrome/reader-chrome"
 import { ContentsSheet } from "./contents-sheet"
 import { FinishedPage } from "./finished-page"
 import { NoteSheet } from "./note-sheet"
 import { useReaderBook, useReaderSession, useReaderSheet, useReaderState } from "./reader-context"
 import { showOverlay } from "./session/reader-store"
-import { SheetSlot } from "./tool-slots"
 import { useReaderLayout } from "./use-reader-layout"
 
 function ReaderStatusBar(): ReactNode {
@@ -55,7 +55,7 @@ export function ReaderOverlays(): ReactNode {
           <ContentsSheet />
           <ReaderAppearanceSheet />
           <NoteSheet />
-          <SheetSlot />
+          <ToolSheets />
         </>
       )}
       {isFinished && <FinishedPage />}

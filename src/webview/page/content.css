@@ -109,6 +109,15 @@
     direction: inherit !important;
   }
 
+  /* A larger touch target for note references, which takes no room in the line. */
+  sup a[href],
+  a[href]:has(> sup),
+  a[*|type~="noteref"] {
+    position: relative !important;
+    margin-inline: -10px !important;
+    padding: 10px !important;
+  }
+
   html,
   body {
     display: block !important;

@@ -7,12 +7,14 @@ import { applySettings, declareFont, type PageLayout } from "./page-layout"
 import { Paginator } from "./paginator"
 import { clearSelection, describeSelection, hasSelection } from "./selection"
 
+const CLICK_DELAY_MS = 100
 const SIDE_BY_KEY: Record<string, 1 | -1> = { ArrowLeft: -1, ArrowRight: 1 }
 const DIRECTION_BY_KEY: Record<string, TurnDirection> = { PageUp: -1, PageDown: 1, " ": 1 }
 
 // The host's first message is always "configure".
 let settings: PageSettings
 let layout: PageLayout
+let lastPageTapMs = Number.NEGATIVE_INFINITY
 const paginator = new Paginator(() => layout)
 
 function refreshLayout(): void {
@@ -44,14 +46,17 @@ function handleMessage(message: HostMessage): void {
     case "providePart":
       return resolvePartRequest(message.requestId, message.part)
     case "reload":
+      clearSelection()
       return void paginator.reload()
     case "updateSegments":
       return paginator.updateSegments(message.updates)
     case "turnPage":
+      clearSelection()
       return paginator.turnPage(message.direction)
     case "drag":
       return paginator.drag(message.distance)
     case "endDrag":
+      clearSelection()
       return paginator.endDrag(message.distance, message.velocity)
     case "showHighlight":
       return void paginator.goTo(message.partIndex, (view) => paintHighlight(view, message.highlight))
@@ -69,6 +74,7 @@ function turnTowardsSide(side: 1 | -1): void {
 function handleTap(event: PointerEvent, hadSelection: boolean): void {
   if (hadSelection) return clearSelection()
   if (!paginator.view || findControl(event) || hasSelection()) return
+  lastPageTapMs = event.timeStamp
   const zone = getTapZone(event)
   if (zone === 0) postToHost({ type: "centerTapped" })
   else turnTowardsSide(zone)
@@ -84,6 +90,8 @@ listenToGestures({
 // Android lets a navigation through when the app answers late, so no click may start one.
 document.addEventListener("click", (event) => {
   event.preventDefault()
+  // iOS moves the click of a tap beside a link onto that link, after the tap has already turned the page.
+  if (event.timeStamp - lastPageTapMs < CLICK_DELAY_MS) return
   const control = findControl(event)
   if (control && paginator.view) activateControl(control, paginator.view.part.index)
 })
@@ -97,7 +105,7 @@ document.addEventListener("keydown", (event) => {
 
 document.addEventListener("selectionchange", () => {
   const selection = paginator.view && describeSelection(paginator.view)
-  if (selection) postToHost({ type: "selectionChanged", selection })
+  postToHost(selection ? { type: "selectionChanged", selection } : { type: "selectionCleared" })
 })
 
 window.addEventListener("resize", () => {

@@ -1,17 +1,19 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View, type ViewStyle } from "react-native"
+import { Platform, useWindowDimensions, View, type ViewStyle } from "react-native"
 import Animated, { FadeIn, FadeInDown, FadeOut } from "react-native-reanimated"
+import { BookmarkButton } from "@/features/reading-tools/bookmark-button"
+import { ToolBar, ToolPills } from "@/features/reading-tools/tool-overlays"
 import { closeReader } from "../leave-button"
 import { useReaderSession, useReaderState } from "../reader-context"
 import { areControlsVisible, showOverlay } from "../session/reader-store"
-import { ActionSlot, BottomSlot, TopLeadingSlot } from "../tool-slots"
 import { CONTROL_SIZE, useReaderLayout } from "../use-reader-layout"
 import { ChapterLabel } from "./chapter-label"
 import { ModeToggle } from "./mode-toggle"
 import { ProgressScrubber } from "./progress-scrubber"
 import { ReturnButton } from "./return-button"
 import { RoundButton } from "./round-button"
+import { SelectionBar } from "./selection-bar"
 
 const SHOW_DURATION_MS = 180
 const HIDE_DURATION_MS = 120
@@ -79,7 +81,7 @@ function ActionColumn(): ReactNode {
       style={{ alignSelf: "flex-end", gap: 8, width }}
     >
       <ProgressScrubber width={width} />
-      <ActionSlot />
+      <ToolPills />
     </Animated.View>
   )
 }
@@ -87,6 +89,7 @@ function ActionColumn(): ReactNode {
 /** The floating controls. They lie in the bands that the text leaves free, so showing them never repaginates. */
 export function ReaderChrome(): ReactNode {
   const { top, bottom, left, right } = useReaderLayout().controlInsets
+  const isSelecting = useReaderState((state) => state.isSelecting)
   const isVisible = useReaderState(areControlsVisible)
   const areActionsVisible = useReaderState((state) => state.overlay === "actions")
   return (
@@ -94,7 +97,7 @@ export function ReaderChrome(): ReactNode {
       <View collapsable={false} style={{ position: "absolute", top, left, right, pointerEvents: "box-none" }}>
         {isVisible && <TopControls />}
         <View className="absolute left-0 top-0">
-          <TopLeadingSlot />
+          <BookmarkButton />
         </View>
       </View>
       <View
@@ -103,7 +106,8 @@ export function ReaderChrome(): ReactNode {
       >
         <ReturnButton />
         {areActionsVisible && <ActionColumn />}
-        <BottomSlot />
+        {Platform.OS === "ios" && isSelecting && <SelectionBar />}
+        <ToolBar />
         {isVisible && <BottomControls />}
       </View>
     </>

@@ -83,7 +83,7 @@ export class ReaderSession {
   /** Call before the WebView is remounted. */
   resetPage(): void {
     this.isPageReady = false
-    this.store.setState({ hasFailed: false })
+    this.store.setState({ hasFailed: false, isSelecting: false })
   }
 
   postMessage(message: HostMessage): void {
@@ -101,9 +101,11 @@ export class ReaderSession {
     if (message.type === "centerTapped") toggleControls(this.store)
     if (message.type === "endReached") showOverlay(this.store, "finished")
     if (message.type === "loadFailed") this.store.setState({ hasFailed: true })
+    if (message.type === "selectionCleared") this.store.setState({ isSelecting: false })
     if (message.type === "selectionChanged") {
       const { partIndex, ...selection } = message.selection
-      this.store.setState({ selection: { ...selection, spineIndex: getPart(this.outline, partIndex).spineIndex } })
+      const { spineIndex } = getPart(this.outline, partIndex)
+      this.store.setState({ selection: { ...selection, spineIndex }, isSelecting: true })
     }
   }
 

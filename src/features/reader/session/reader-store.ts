@@ -34,6 +34,8 @@ export interface ReaderState {
   overlayAfterSheet: "none" | "controls"
   /** The latest text selection. It outlives its highlight, which a tap on the native menu may clear first. */
   selection: ReaderSelection | null
+  /** Whether text is selected now. */
+  isSelecting: boolean
   noteTarget: InternalTarget | null
   /** Where reading left off before a jump. */
   returnLocation: BookLocation | null
@@ -50,6 +52,7 @@ export function createReaderStore(mode: ReadingMode): ReaderStore {
     overlay: "none",
     overlayAfterSheet: "none",
     selection: null,
+    isSelecting: false,
     noteTarget: null,
     returnLocation: null,
     turnCountSinceJump: 0,
