@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Touchable } from "@/components/touchable"
-import { useSelectionMenu } from "../tool-slots"
+import { useSelectionMenu } from "@/features/reading-tools/use-selection-menu"
 import { useControlStyle } from "./round-button"
 
 /**
