@@ -1,16 +1,10 @@
-function foldText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[‘’]/g, "'")
-    .toLowerCase()
-}
+import { foldQuery, foldText } from "@/domain/search/text-folding"
 
 /** Whether every word of `query` occurs in `fields`, ignoring case and accents. An empty query matches. */
 export function matchesQuery(fields: (string | null)[], query: string): boolean {
   if (query === "") return true
-  const foldedFields = foldText(fields.join("\n"))
-  return foldText(query)
-    .split(/\s+/)
+  const foldedFields = foldText(fields.join(" ").normalize("NFC"))
+  return foldQuery(query)
+    .split(" ")
     .every((word) => foldedFields.includes(word))
 }
