@@ -50,7 +50,7 @@ export const READER_THEMES: Record<ReaderThemeName, ReaderTheme> = {
     control: "#33302D",
     background: "#1E1C1A",
     surface: "#2B2926",
-    muted: "#ABA59D",
+    muted: "#B0AAA2",
     accent: "#F2B084",
     selected: "#4A392C",
     border: "#3B3834",
