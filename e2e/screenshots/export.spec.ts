@@ -39,6 +39,8 @@ defineScenes("export as a Pro user", async (app, capture) => {
 
   await page.getByRole("button", { name: "Close" }).click()
   await app.openRoute(`/book/${bookIds.it}`)
-  await page.getByRole("heading", { name: "Exports" }).scrollIntoViewIfNeeded()
+  await page
+    .getByRole("heading", { name: "Exports" })
+    .evaluate((heading) => heading.scrollIntoView({ block: "center" }))
   await capture("export-history")
 })

@@ -30,13 +30,19 @@ async function deriveIdentifier({ computeSha256 }: BookFileContext, names: unkno
   return hash.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "urn:uuid:$1-$2-8$3-8$4-$5")
 }
 
-async function describeChapter(connection: SqlConnection, chapter: Chapter, edition: Edition): Promise<OutputDocument> {
+async function describeChapter(
+  connection: SqlConnection,
+  chapter: Chapter,
+  edition: Edition,
+  yieldIfDue: YieldIfDue,
+): Promise<OutputDocument> {
   const shell = await findChapterShell(connection, chapter.id)
   if (!shell) throw new Error(`chapter ${chapter.id} was deleted during the export`)
   const parts = await listChapterParts(connection, chapter.id)
   const elementIds = new Set<string>()
   for (const { partIndex } of parts) {
     for (const id of await listPartElementIds(connection, chapter.id, partIndex)) elementIds.add(id)
+    await yieldIfDue()
   }
   return {
     path: chapter.href,
@@ -47,6 +53,7 @@ async function describeChapter(connection: SqlConnection, chapter: Chapter, edit
       const content = await findPartContent(connection, chapter.id, partIndex)
       if (!content) throw new Error(`chapter ${chapter.id} was deleted during the export`)
       const segments = await listSegments(connection, chapter.id, firstSegmentOrder, segmentCount)
+      await yieldIfDue()
       return renderPart(content, segments, { ...edition, output: "export" })
     }),
   }
@@ -72,10 +79,10 @@ async function writeEdition(
     targetLang,
     labelTranslations: await readLabelTranslations(database, book.id),
   }
+  await yieldIfDue()
   const chapters: OutputDocument[] = []
   for (const chapter of await listChapters(database, book.id)) {
-    chapters.push(await describeChapter(database, chapter, edition))
-    await yieldIfDue()
+    chapters.push(await describeChapter(database, chapter, edition, yieldIfDue))
   }
 
   const writer = await fileStorage.openWriter(path)

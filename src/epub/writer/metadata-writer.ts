@@ -90,7 +90,7 @@ function findPublicationDate(metadata: XmlElement | undefined): string | undefin
 
 /** Builds the element anew from the fields that are known to be valid, so no error of the source carries over. */
 export function serializeMetadata(source: PackageDocument, edition: Edition, coverId: string | undefined): string {
-  const [metadata] = findElements(parseXml(/^[^]*<\/(?:\w+:)?metadata>/.exec(source.source)?.[0] ?? ""), "metadata")
+  const [metadata] = findElements(parseXml(source.source, ["manifest", "spine"]), "metadata")
   const { title, description, identifiers } = source.metadata
   const inSourceLang = { "xml:lang": edition.sourceLang }
   const date = findPublicationDate(metadata)

@@ -1,8 +1,9 @@
 import type { ContentsEntry, Navigation } from "../package/navigation"
 import { splitTokens } from "../package/xml"
 import type { NavigationLink, OutputNavigation } from "./navigation-writer"
-import type { ReferenceResolver } from "./reference-resolver"
-import type { Edition, OutputDocument } from "./writer-types"
+import type { Edition, OutputDocument, WriterContext } from "./writer-types"
+
+type LinkContext = Pick<WriterContext, "references" | "edition" | "yieldIfDue">
 
 /** The types of EPUB 2's guide that have another name in EPUB 3. */
 const LANDMARK_TYPES = new Map([
@@ -17,16 +18,18 @@ export function translateLabel(label: string, { labelTranslations, mode }: Editi
   return mode === "bilingual" && translation !== label ? `${label} / ${translation}` : translation
 }
 
-/** A heading without a target links to its first child; an entry without a label or any target gives way to its children. */
-function buildLinkTree(entries: ContentsEntry[], references: ReferenceResolver, edition: Edition): NavigationLink[] {
+/** A heading links to its first child. An entry without a label or a target is replaced by its children. */
+async function buildLinkTree(context: LinkContext, entries: ContentsEntry[]): Promise<NavigationLink[]> {
+  const { references, edition, yieldIfDue } = context
   let nextIndex = 0
 
-  function readLinks(minDepth: number): NavigationLink[] {
+  async function readLinks(minDepth: number): Promise<NavigationLink[]> {
     const links: NavigationLink[] = []
     for (let entry = entries[nextIndex]; entry && entry.depth >= minDepth; entry = entries[nextIndex]) {
       nextIndex++
+      await yieldIfDue()
       const ownTarget = entry.path === null ? null : references.findLinkTarget(entry.path, entry.fragment)
-      const children = readLinks(entry.depth + 1)
+      const children = await readLinks(entry.depth + 1)
       const target = ownTarget ?? children[0]
       if (target && entry.label.trim()) {
         const { path, fragment } = target
@@ -39,12 +42,12 @@ function buildLinkTree(entries: ContentsEntry[], references: ReferenceResolver, 
   return readLinks(0)
 }
 
-function buildLandmarks(entries: ContentsEntry[], references: ReferenceResolver, edition: Edition): NavigationLink[] {
+async function buildLandmarks(context: LinkContext, entries: ContentsEntry[]): Promise<NavigationLink[]> {
   const linksByKey = new Map<string, NavigationLink>()
   for (const entry of entries) {
     // A prefixed type would need its vocabulary declared.
     const sourceType = splitTokens(entry.type?.toLowerCase()).find((token) => /^[a-z-]+$/.test(token))
-    const [link] = sourceType ? buildLinkTree([entry], references, edition) : []
+    const [link] = sourceType ? await buildLinkTree(context, [entry]) : []
     if (!sourceType || !link) continue
     const type = LANDMARK_TYPES.get(sourceType) ?? sourceType
     linksByKey.set(`${type} ${link.path}#${link.fragment}`, { ...link, type })
@@ -53,21 +56,21 @@ function buildLandmarks(entries: ContentsEntry[], references: ReferenceResolver,
 }
 
 /** Without a usable table of contents, the export lists the chapters that have a title. */
-export function buildNavigationLinks(
+export async function buildNavigationLinks(
+  context: LinkContext,
   navigation: Navigation,
   chapters: OutputDocument[],
-  references: ReferenceResolver,
-  edition: Edition,
-): Pick<OutputNavigation, "toc" | "pageList" | "landmarks"> {
+): Promise<Pick<OutputNavigation, "toc" | "pageList" | "landmarks">> {
+  const { edition } = context
   const chapterEntries = chapters.map(({ title, path }, index) => {
     const label = title ?? (index === 0 ? edition.title : "")
     return { label, path, depth: 0, fragment: null, type: null }
   })
-  const toc = buildLinkTree(navigation.contents, references, edition)
+  const toc = await buildLinkTree(context, navigation.contents)
   const pageEntries = navigation.pageList.map((entry) => ({ ...entry, depth: 0 }))
   return {
-    toc: toc.length > 0 ? toc : buildLinkTree(chapterEntries, references, edition),
-    pageList: buildLinkTree(pageEntries, references, { ...edition, labelTranslations: new Map() }),
-    landmarks: buildLandmarks(navigation.landmarks, references, edition),
+    toc: toc.length > 0 ? toc : await buildLinkTree(context, chapterEntries),
+    pageList: await buildLinkTree({ ...context, edition: { ...edition, labelTranslations: new Map() } }, pageEntries),
+    landmarks: await buildLandmarks(context, navigation.landmarks),
   }
 }

@@ -1,3 +1,4 @@
+import type { YieldIfDue } from "../time-slicing"
 import { createRelativeHref } from "./output-paths"
 import { type Attributes, serializeElement, serializeTextElement, XML_DECLARATION } from "./xml-writer"
 
@@ -20,24 +21,29 @@ export interface OutputNavigation {
   landmarks: NavigationLink[]
 }
 
-function serializeList(links: NavigationLink[], documentPath: string): string {
-  const items = links.map(({ label, path, fragment, type, children }) => {
+async function serializeList(links: NavigationLink[], documentPath: string, yieldIfDue: YieldIfDue): Promise<string> {
+  const items: string[] = []
+  for (const { label, path, fragment, type, children } of links) {
     const href = createRelativeHref(documentPath, path, fragment)
-    const sublist = children.length > 0 ? serializeList(children, documentPath) : ""
-    return `<li>${serializeTextElement("a", { "epub:type": type, href }, label)}${sublist}</li>`
-  })
+    const sublist = children.length > 0 ? await serializeList(children, documentPath, yieldIfDue) : ""
+    items.push(`<li>${serializeTextElement("a", { "epub:type": type, href }, label)}${sublist}</li>`)
+    await yieldIfDue()
+  }
   return serializeElement("ol", {}, items)
 }
 
-export function serializeNavigationDocument(navigation: OutputNavigation, documentPath: string): string {
+export async function serializeNavigationDocument(
+  navigation: OutputNavigation,
+  documentPath: string,
+  yieldIfDue: YieldIfDue,
+): Promise<string> {
   const lists = { toc: navigation.toc, "page-list": navigation.pageList, landmarks: navigation.landmarks }
-  const navElements = Object.entries(lists)
-    .filter(([, links]) => links.length > 0)
-    .map(([type, links]) =>
-      serializeElement("nav", { "epub:type": type, hidden: type !== "toc" && "hidden" }, [
-        serializeList(links, documentPath),
-      ]),
-    )
+  const navElements: string[] = []
+  for (const [type, links] of Object.entries(lists)) {
+    if (links.length === 0) continue
+    const list = await serializeList(links, documentPath, yieldIfDue)
+    navElements.push(serializeElement("nav", { "epub:type": type, hidden: type !== "toc" && "hidden" }, [list]))
+  }
   const root = serializeElement("html", navigation.rootAttributes, [
     serializeElement("head", {}, [serializeTextElement("title", {}, navigation.title)]),
     serializeElement("body", {}, navElements),
@@ -46,15 +52,23 @@ export function serializeNavigationDocument(navigation: OutputNavigation, docume
 }
 
 /** The table of contents for EPUB 2 reading systems. */
-export function serializeNcx({ title, identifier, rootAttributes, toc }: OutputNavigation, ncxPath: string): string {
+export async function serializeNcx(
+  { title, identifier, rootAttributes, toc }: OutputNavigation,
+  ncxPath: string,
+  yieldIfDue: YieldIfDue,
+): Promise<string> {
   let pointCount = 0
 
-  function serializePoint({ label, path, fragment, children }: NavigationLink): string {
-    return serializeElement("navPoint", { id: `point-${++pointCount}` }, [
-      `<navLabel>${serializeTextElement("text", {}, label)}</navLabel>`,
-      serializeElement("content", { src: createRelativeHref(ncxPath, path, fragment) }),
-      ...children.map(serializePoint),
-    ])
+  async function serializePoints(links: NavigationLink[]): Promise<string[]> {
+    const points: string[] = []
+    for (const { label, path, fragment, children } of links) {
+      const id = `point-${++pointCount}`
+      const navLabel = `<navLabel>${serializeTextElement("text", {}, label)}</navLabel>`
+      const content = serializeElement("content", { src: createRelativeHref(ncxPath, path, fragment) })
+      points.push(serializeElement("navPoint", { id }, [navLabel, content, ...(await serializePoints(children))]))
+      await yieldIfDue()
+    }
+    return points
   }
 
   const root = serializeElement(
@@ -63,7 +77,7 @@ export function serializeNcx({ title, identifier, rootAttributes, toc }: OutputN
     [
       serializeElement("head", {}, [serializeElement("meta", { name: "dtb:uid", content: identifier })]),
       `<docTitle>${serializeTextElement("text", {}, title)}</docTitle>`,
-      serializeElement("navMap", {}, toc.map(serializePoint)),
+      serializeElement("navMap", {}, await serializePoints(toc)),
     ],
   )
   return `${XML_DECLARATION}${root}\n`

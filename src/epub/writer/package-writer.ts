@@ -1,9 +1,8 @@
 import { getTextDirection } from "../language"
-import type { PackageDocument } from "../package/package-document"
 import { NCX_MEDIA_TYPE } from "./media-types"
 import { METADATA_PREFIXES, serializeMetadata } from "./metadata-writer"
 import { createRelativeHref, getOutputPath } from "./output-paths"
-import type { Edition } from "./writer-types"
+import type { WriterContext } from "./writer-types"
 import { serializeElement, XML_DECLARATION } from "./xml-writer"
 
 export interface OutputItem {
@@ -35,23 +34,27 @@ function joinProperties(properties: string[]): string | null {
   return [...new Set(properties)].join(" ") || null
 }
 
-export function serializePackageDocument(
-  source: PackageDocument,
-  edition: Edition,
+export async function serializePackageDocument(
+  { publication, edition, yieldIfDue }: WriterContext,
   items: OutputItem[],
   spine: OutputSpineItem[],
-): string {
+): Promise<string> {
+  const source = publication.packageDocument
   const idsByPath = new Map(items.map(({ path }, index) => [path, `item-${index + 1}`]))
   const findId = (predicate: (item: OutputItem) => boolean): string | undefined =>
     idsByPath.get(items.find(predicate)?.path ?? "")
-  const itemElements = items.map(({ path, mediaType, properties }) =>
-    serializeElement("item", {
+  const itemElements: string[] = []
+  for (const { path, mediaType, properties } of items) {
+    const href = createRelativeHref(source.path, path)
+    const attributes = {
       id: idsByPath.get(path),
-      href: createRelativeHref(source.path, path),
+      href,
       "media-type": mediaType,
       properties: joinProperties(properties),
-    }),
-  )
+    }
+    itemElements.push(serializeElement("item", attributes))
+    await yieldIfDue()
+  }
   const hasLinearItem = spine.some((item) => item.isLinear)
   const itemrefElements = spine.map(({ path, isLinear, properties }) =>
     serializeElement("itemref", {

@@ -68,11 +68,11 @@ async function writeDocument(context: WriterContext, document: OutputDocument): 
 
 /** A nav document in the spine remains a chapter, and the generated one gets another path. */
 async function writeNavigation(context: WriterContext, chapters: OutputDocument[]): Promise<OutputItem[]> {
-  const { publication, edition, output, references, yieldIfDue } = context
+  const { publication, edition, output, yieldIfDue } = context
   const { path: packagePath, navItem, ncxItem } = publication.packageDocument
   const sourceNavigation = await readNavigation(publication.packageDocument, yieldIfDue)
   const navigation = {
-    ...buildNavigationLinks(sourceNavigation, chapters, references, edition),
+    ...(await buildNavigationLinks(context, sourceNavigation, chapters)),
     title: edition.title,
     identifier: edition.identifier,
     rootAttributes: getRootAttributes(edition),
@@ -81,11 +81,10 @@ async function writeNavigation(context: WriterContext, chapters: OutputDocument[
     navItem && !chapters.some((chapter) => chapter.path === navItem.path)
       ? navItem.path
       : findUnusedPath(packagePath, "nav.xhtml", (path) => publication.archive.findEntry(path) !== null)
-  await yieldIfDue()
-  await output.addEntry(getOutputPath(navPath), serializeNavigationDocument(navigation, navPath))
+  await output.addEntry(getOutputPath(navPath), await serializeNavigationDocument(navigation, navPath, yieldIfDue))
   const items = [{ path: navPath, mediaType: XHTML_MEDIA_TYPE, properties: ["nav"] }]
   if (!ncxItem) return items
-  await output.addEntry(getOutputPath(ncxItem.path), serializeNcx(navigation, ncxItem.path))
+  await output.addEntry(getOutputPath(ncxItem.path), await serializeNcx(navigation, ncxItem.path, yieldIfDue))
   return [...items, { path: ncxItem.path, mediaType: NCX_MEDIA_TYPE, properties: [] }]
 }
 
@@ -128,7 +127,7 @@ export async function writePublication(publication: Publication, options: WriteO
   const allItems = items.concat(await writeResources(context, new Set(items.map((item) => item.path))))
 
   const spine = buildSpine(context, chapters, unlisted)
-  const packageXml = serializePackageDocument(packageDocument, edition, allItems, spine)
+  const packageXml = await serializePackageDocument(context, allItems, spine)
   await output.addEntry(getOutputPath(packageDocument.path), packageXml)
   await output.finishArchive()
   onProgress(1)

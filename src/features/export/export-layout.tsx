@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { ScrollView, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { COMPACT_HEIGHT, MAX_CONTENT_WIDTH, RAIL_MIN_WIDTH } from "@/design/layout"
+import { usePalette } from "@/design/palette-context"
 
 interface ExportLayoutProps {
   /** Above the content, or above the actions in landscape. */
@@ -12,6 +13,7 @@ interface ExportLayoutProps {
 
 /** The content scrolls, and the actions stay in view: below it, or beside it on a phone in landscape. */
 export function ExportLayout({ summary, actions, children }: ExportLayoutProps): ReactNode {
+  const palette = usePalette()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const padding = {
@@ -40,7 +42,9 @@ export function ExportLayout({ summary, actions, children }: ExportLayoutProps):
           {summary}
           {children}
         </ScrollView>
-        <View className="px-4 pb-4 pt-3">{actions}</View>
+        <View className="border-t px-4 pb-4 pt-3" style={{ borderColor: palette.separator }}>
+          {actions}
+        </View>
       </View>
     </View>
   )
