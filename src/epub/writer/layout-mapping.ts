@@ -20,7 +20,7 @@ function mapSides(declaration: Declaration, value: Value, mapping: SideMapping):
   if (box) declaration.property = `${box}-${mapping[side] ?? side}${suffix}`
   if (declaration.property !== "margin" && declaration.property !== "padding") return
 
-  const [top, right = top, bottom = top, left = right] = value.children.toArray()
+  const [top, right = top, bottom = top, left = right] = [...value.children]
   if (value.children.size < 2) return
   const mappedValues: CssNode[] = []
   for (const [index, node] of [top, right, bottom, left].entries()) {
@@ -43,7 +43,7 @@ export function mirrorDeclaration(declaration: Declaration, value: Value, startS
 }
 
 function listSelectors({ prelude }: Rule): string[] {
-  return prelude.type === "Raw" ? [] : prelude.children.toArray().map((selector) => generate(selector))
+  return prelude.type === "Raw" ? [] : [...prelude.children].map((selector) => generate(selector))
 }
 
 function setsVerticalWriting({ block }: Rule): boolean {

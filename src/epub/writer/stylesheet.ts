@@ -19,7 +19,7 @@ const VALID_PROPERTY_PATTERN = /^[\w-]+$/
 const REMOVED_RULE_PATTERN = /^(?:charset$|(?:top|bottom|left|right)-)/
 
 function repairUrlNode(node: CssNode, options: StyleOptions): boolean {
-  if (node.type === "Function") return node.children.toArray().every((child) => repairUrlNode(child, options))
+  if (node.type === "Function") return [...node.children].every((child) => repairUrlNode(child, options))
   if (node.type !== "Url") return true
   const url = options.repairUrl(node.value)
   node.value = url ?? ""
@@ -44,9 +44,7 @@ function insertSpaces(nodes: List<CssNode>): void {
   const space: CssNode = { type: "WhiteSpace", value: " " }
   const needsSpace = (node: CssNode | undefined): boolean => node !== undefined && node.type !== "Operator"
   nodes.fromArray(
-    nodes
-      .toArray()
-      .flatMap((node, index, all) => (needsSpace(all[index - 1]) && needsSpace(node) ? [space, node] : node)),
+    [...nodes].flatMap((node, index, all) => (needsSpace(all[index - 1]) && needsSpace(node) ? [space, node] : node)),
   )
 }
 
@@ -100,10 +98,8 @@ function repairNodes(nodes: List<CssNode>, options: StyleOptions): List<CssNode>
 function rewriteNodes(css: string, context: "stylesheet" | "declarationList", options: StyleOptions): string[] {
   const root = parse(css, { context, parseCustomProperty: true })
   if (root.type !== "StyleSheet" && root.type !== "DeclarationList") return []
-  rotateVerticalRules(root.children.toArray().filter((node) => node.type === "Rule"))
-  return repairNodes(root.children, options)
-    .toArray()
-    .map((node) => generate(node))
+  rotateVerticalRules([...root.children].filter((node) => node.type === "Rule"))
+  return [...repairNodes(root.children, options)].map((node) => generate(node))
 }
 
 /** Removes the source language's layout, syntax errors and references to unavailable resources. */
