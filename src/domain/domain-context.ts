@@ -3,7 +3,7 @@ import type { Emitter } from "@/services/subscription"
 
 /** Emitted after a change is committed, so that the store can refresh what depends on it. */
 export type DomainEvent =
-  /** A book was added, removed or renamed, or finished importing. */
+  /** A book was added, removed or renamed, or finished importing, or every queued book stopped or resumed. */
   | { type: "libraryChanged" }
   /** One book's status, counters, languages, labels or reading progress changed. */
   | { type: "bookChanged"; bookId: string }

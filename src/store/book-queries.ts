@@ -5,9 +5,14 @@ import { queryKeys } from "./query-keys"
 import { useRuntime } from "./runtime-context"
 
 function useBookSelection<Selection>(select: (books: Book[]) => Selection): UseQueryResult<Selection> {
-  const { database } = useRuntime()
-  // Domain events keep this query current, so a newly mounted card must not read every book again.
-  return useQuery({ queryKey: queryKeys.books, queryFn: () => listBooks(database), staleTime: Infinity, select })
+  const { database, translationQueue } = useRuntime()
+  return useQuery({
+    queryKey: queryKeys.books,
+    queryFn: async () => (await listBooks(database)).map((book) => translationQueue.applyUnstoredFailure(book)),
+    // Domain events keep this query current, so a newly mounted card must not read every book again.
+    staleTime: Infinity,
+    select,
+  })
 }
 
 /** Newest first. */

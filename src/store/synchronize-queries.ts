@@ -1,6 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query"
 import { type Book, findBook } from "@/db/book-repository"
-import type { DomainContext } from "@/domain/domain-context"
+import type { Runtime } from "@/domain/runtime"
 import type { Unsubscribe } from "@/services/subscription"
 import { queryKeys } from "./query-keys"
 
@@ -9,7 +9,7 @@ const MIN_REFRESH_INTERVAL_MS = 150
 
 /** Keeps the query cache equal to the database. */
 export function synchronizeQueries(
-  { database, events }: Pick<DomainContext, "database" | "events">,
+  { database, events, translationQueue }: Pick<Runtime, "database" | "events" | "translationQueue">,
   queryClient: QueryClient,
 ): Unsubscribe {
   const staleBookIds = new Set<string>()
@@ -24,7 +24,7 @@ export function synchronizeQueries(
     const refreshedBook = await findBook(database, bookId)
     if (!refreshedBook) return
     queryClient.setQueryData<Book[]>(queryKeys.books, (books) =>
-      books?.map((book) => (book.id === bookId ? refreshedBook : book)),
+      books?.map((book) => (book.id === bookId ? translationQueue.applyUnstoredFailure(refreshedBook) : book)),
     )
     invalidateQueries(queryKeys.getBookKey(bookId))
   }

@@ -42,10 +42,12 @@ function markSegmentsPending(transaction: SqlConnection, bookId: string, segment
 }
 
 /** Translate and Resume. Resolves when the book is queued, not when it is translated. */
-export function startTranslation(context: TranslationContext, bookId: string): Promise<void> {
-  return queueBook(context, bookId, (book, _transaction, queuedState) =>
+export async function startTranslation(context: TranslationContext, bookId: string): Promise<void> {
+  await queueBook(context, bookId, (book, _transaction, queuedState) =>
     STARTABLE_STATUSES.includes(book.status) ? queuedState : null,
   )
+  // A book whose failure could not be stored is queued already.
+  context.translationQueue.wakeWorker()
 }
 
 export async function pauseTranslation(context: TranslationContext, bookId: string): Promise<void> {

@@ -60,16 +60,43 @@ test("stops with insufficient_storage when SQLite is full, and resumes once ther
   expect(await readBook(context, bookId)).toMatchObject({ status: "translated", translatedCount: 400 })
 })
 
-test("tries again by itself when even the failure could not be stored", async () => {
-  const { context, bookId } = await createBookContext([3])
-  runDuringBatch(context, 0, () => context.database.executeScript("PRAGMA query_only = ON"))
-  jest.useFakeTimers({ advanceTimers: true })
-  await translateTestBook(context, bookId)
-  await context.database.executeScript("PRAGMA query_only = OFF")
+describe("when even the failure cannot be stored", () => {
+  async function createStoppedContext() {
+    const { context, bookId } = await createBookContext([3])
+    runDuringBatch(context, 0, () => context.database.executeScript("PRAGMA query_only = ON"))
+    await translateTestBook(context, bookId)
+    return { context, bookId }
+  }
 
-  await jest.advanceTimersByTimeAsync(STORAGE_RETRY_DELAY_MS)
-  await context.translationQueue.waitUntilIdle()
+  async function readDisplayedBook(context, bookId) {
+    return context.translationQueue.applyUnstoredFailure(await readBook(context, bookId))
+  }
 
-  jest.useRealTimers()
-  expect((await readBook(context, bookId)).status).toBe("translated")
+  afterEach(() => jest.useRealTimers())
+
+  test("shows the book as failed, with the cause", async () => {
+    const { context, bookId } = await createStoppedContext()
+
+    expect(await readDisplayedBook(context, bookId)).toMatchObject({ status: "failed", errorCode: "storage_failure" })
+  })
+
+  test("tries again at once when the user asks", async () => {
+    const { context, bookId } = await createStoppedContext()
+    await context.database.executeScript("PRAGMA query_only = OFF")
+
+    await translateTestBook(context, bookId)
+
+    expect((await readDisplayedBook(context, bookId)).status).toBe("translated")
+  })
+
+  test("tries again by itself", async () => {
+    jest.useFakeTimers({ advanceTimers: true })
+    const { context, bookId } = await createStoppedContext()
+    await context.database.executeScript("PRAGMA query_only = OFF")
+
+    await jest.advanceTimersByTimeAsync(STORAGE_RETRY_DELAY_MS)
+    await context.translationQueue.waitUntilIdle()
+
+    expect((await readDisplayedBook(context, bookId)).status).toBe("translated")
+  })
 })

@@ -1,8 +1,9 @@
-import { findBook } from "@/db/book-repository"
+import { type Book, findBook } from "@/db/book-repository"
 import { listBookIdsByStatus } from "@/db/translation-status-repository"
 import { createTimeSlicer } from "@/epub/time-slicing"
 import type { Unsubscribe } from "@/services/subscription"
 import type { DomainContext } from "../domain-context"
+import { getStorageErrorCode, type StorageErrorCode } from "../storage-errors"
 import { type JobContext, TranslationJob } from "./translation-job"
 import { queueBooksWithInstalledLanguages } from "./waiting-books"
 
@@ -15,6 +16,8 @@ export class TranslationQueue {
   private isWakeRequested = false
   private activeJob: TranslationJob | null = null
   private stepController = new AbortController()
+  /** Set while the database refuses even the failure status, which leaves the books queued. */
+  private unstoredErrorCode: StorageErrorCode | null = null
   private retryTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly context: JobContext & Pick<DomainContext, "appState">) {}
@@ -53,12 +56,19 @@ export class TranslationQueue {
     return this.activeJob?.bookId === bookId ? this.activeJob.getRemainingSeconds() : null
   }
 
+  /** `book` as the user should see it: a queued book has failed for as long as nothing can be stored. */
+  applyUnstoredFailure(book: Book): Book {
+    const errorCode = this.unstoredErrorCode
+    return errorCode && book.status === "translating" ? { ...book, status: "failed", errorCode } : book
+  }
+
   /** Resolves when no book can make progress. */
   async waitUntilIdle(): Promise<void> {
     while (this.worker) await this.worker
   }
 
-  private wakeWorker(): void {
+  /** Also skips the rest of STORAGE_RETRY_DELAY_MS. */
+  wakeWorker(): void {
     this.isWakeRequested = true
     this.worker ??= this.runWorker()
   }
@@ -72,9 +82,10 @@ export class TranslationQueue {
         await yieldIfDue()
         if (!this.isStarted || !this.context.appState.isForeground()) break
         hasWork = await this.runStep()
+        this.setUnstoredErrorCode(null)
       }
-    } catch {
-      // The database refused even the failure status, so the book is still queued.
+    } catch (error) {
+      this.setUnstoredErrorCode(getStorageErrorCode(error))
       if (this.isStarted) this.retryTimer = setTimeout(() => this.wakeWorker(), STORAGE_RETRY_DELAY_MS)
     }
     this.worker = null
@@ -100,6 +111,12 @@ export class TranslationQueue {
     this.setActiveJob(job)
     await job.runStep(signal)
     return true
+  }
+
+  private setUnstoredErrorCode(errorCode: StorageErrorCode | null): void {
+    if (errorCode === this.unstoredErrorCode) return
+    this.unstoredErrorCode = errorCode
+    this.context.events.emit({ type: "libraryChanged" })
   }
 
   private setActiveJob(job: TranslationJob | null): void {
