@@ -3,12 +3,11 @@ import { join, relative } from "node:path"
 import { createDatabase, type SqlConnection } from "@/services/database"
 import { openNodeConnection } from "../node/node-database"
 import { NodeFileStorage } from "../node/node-file-storage"
+import { interceptOperations } from "./intercept-operations"
 import { createTemporaryDirectory, createTestContext, restartTestContext, type TestContext } from "./test-context"
 
 /** "error" and "disk_full" fail one operation. "kill" also fails every later one, as if the process had ended. */
 export type FaultKind = "error" | "disk_full" | "kill"
-
-const UNCOUNTED_METHOD = "getUri"
 
 class FaultInjector {
   hasFired = false
@@ -24,22 +23,14 @@ class FaultInjector {
     this.remainingCount = Number.POSITIVE_INFINITY
   }
 
-  /** Makes each method of `target` count as an operation, and also those of the readers and writers that it opens. */
   wrapMethods<Target extends object>(target: Target): Target {
-    return new Proxy(target, {
-      get: (_, name: string) => {
-        const member = Reflect.get(target, name)
-        if (typeof member !== "function") return member
-        if (name === UNCOUNTED_METHOD) return member.bind(target)
-        return async (...parameters: unknown[]) => {
-          const fault = this.takeFault()
-          // A file descriptor is released even when closing it reports an error.
-          if (fault && name !== "close") throw fault
-          const result = await member.apply(target, parameters)
-          if (fault) throw fault
-          return name.startsWith("open") ? this.wrapMethods(result) : result
-        }
-      },
+    return interceptOperations(target, async (name, runOperation) => {
+      const fault = this.takeFault()
+      // A file descriptor is released even when closing it reports an error.
+      if (fault && name !== "close") throw fault
+      const result = await runOperation()
+      if (fault) throw fault
+      return result
     })
   }
 

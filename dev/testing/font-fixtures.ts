@@ -3,8 +3,7 @@ import { createServer, type RequestListener, type ServerResponse } from "node:ht
 import type { AddressInfo } from "node:net"
 import { join } from "node:path"
 import { type Font, listFonts } from "@/domain/fonts/font-catalog"
-import type { Downloader } from "@/services/downloader"
-import type { FileStorage } from "@/services/file-storage"
+import { createStreamingDownloader } from "./streaming-downloader"
 import { createTestContext, setPro, type TestContext } from "./test-context"
 
 export const BUNDLED_FONTS_DIRECTORY = join(__dirname, "../../assets/fonts")
@@ -23,27 +22,6 @@ export async function startLoopbackServer(listener: RequestListener): Promise<st
   await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve))
   serverCleanups.push(() => server.close().closeAllConnections())
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`
-}
-
-/** Like the phone's downloader, it leaves a partial file when the transfer fails. */
-function createStreamingDownloader(fileStorage: FileStorage): Downloader {
-  return {
-    async downloadFile(url, path, { onProgress, signal }) {
-      const response = await fetch(url, { signal })
-      if (!response.ok || !response.body) throw new Error(`${url} responded with status ${response.status}`)
-      const writer = await fileStorage.openWriter(path)
-      let receivedBytes = 0
-      try {
-        for await (const chunk of response.body) {
-          await writer.writeBytes(chunk)
-          receivedBytes += chunk.length
-          onProgress(receivedBytes)
-        }
-      } finally {
-        await writer.close()
-      }
-    },
-  }
 }
 
 export type Responder = (response: ServerResponse) => void
