@@ -331,6 +331,10 @@
   }
 
   ::highlight(twinleaf) {
-    background-color: color-mix(in srgb, var(--reader-accent-color) 22%, transparent);
+    background-color: color-mix(in srgb, var(--reader-accent-color) 24%, transparent);
+  }
+
+  [data-pair] > .twinleaf-translation::highlight(twinleaf) {
+    background-color: color-mix(in srgb, var(--reader-accent-color) 40%, transparent);
   }
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { AppText } from "@/components/app-text"
 import { Icon } from "@/components/icon"
 import { Touchable } from "@/components/touchable"
+import { useToolState } from "@/features/reading-tools/tool-context"
 import { useReaderSession, useReaderState } from "../reader-context"
 import { PRESSED_CONTROL_STYLE, useControlStyle } from "./round-button"
 
@@ -13,11 +14,12 @@ export function ReturnButton(): ReactNode {
   const { t } = useTranslation()
   const session = useReaderSession()
   const controlStyle = useControlStyle()
-  const location = useReaderState(({ overlay, turnCountSinceJump, returnLocation }) =>
-    overlay === "actions" || (["none", "controls"].includes(overlay) && turnCountSinceJump < MAX_VISIBLE_TURN_COUNT)
-      ? returnLocation
-      : null,
-  )
+  // A tool's bar takes the free band, and a button above it would cover the text.
+  const isBandFree = useToolState((state) => state.hitCursor === null && state.playbackStatus === "stopped")
+  const location = useReaderState(({ overlay, turnCountSinceJump, returnLocation }) => {
+    const isRecent = ["none", "controls"].includes(overlay) && turnCountSinceJump < MAX_VISIBLE_TURN_COUNT
+    return overlay === "actions" || (isRecent && isBandFree) ? returnLocation : null
+  })
   if (!location) return null
 
   return (
