@@ -6,7 +6,6 @@ import { CONTENT_DIRECTORY } from "@/domain/storage-paths"
 import { useSelectionMenu } from "@/features/reading-tools/use-selection-menu"
 import { useRuntime } from "@/store/runtime-context"
 import { LeaveButton } from "./leave-button"
-import { PageEdge } from "./page-edge"
 import { useReaderSession, useReaderState } from "./reader-context"
 import { usePageMessages } from "./use-page-messages"
 import { usePageSettings } from "./use-page-settings"
@@ -56,8 +55,6 @@ export function BookPage({ uri }: { uri: string }): ReactNode {
         onMessage={handleMessage}
         onProcessTerminated={restartPage}
       />
-      <PageEdge side="left" />
-      <PageEdge side="right" />
       {isLoading && <LoadingPage />}
       {hasFailed && (
         <View className="absolute inset-0" style={{ backgroundColor: theme.page }}>

@@ -1,6 +1,6 @@
 import { useFocusEffect, useIsFocused } from "expo-router"
 import { StatusBar } from "expo-status-bar"
-import type { ReactNode } from "react"
+import { type ReactNode, useDeferredValue } from "react"
 import { BackHandler, Platform } from "react-native"
 import { usePalette } from "@/design/palette-context"
 import { AppearanceSheet } from "@/features/appearance/appearance-sheet"
@@ -9,6 +9,7 @@ import { ReaderChrome } from "./chrome/reader-chrome"
 import { ContentsSheet } from "./contents-sheet"
 import { FinishedPage } from "./finished-page"
 import { NoteSheet } from "./note-sheet"
+import { PageEdge } from "./page-edge"
 import { useReaderBook, useReaderSession, useReaderSheet, useReaderState } from "./reader-context"
 import { showOverlay } from "./session/reader-store"
 import { useReaderLayout } from "./use-reader-layout"
@@ -43,7 +44,7 @@ function ReaderAppearanceSheet(): ReactNode {
 
 /** Mounted after the first page is on screen, so that it does not delay the text. */
 export function ReaderOverlays(): ReactNode {
-  const hasPage = useReaderState((state) => state.page !== null && !state.hasFailed)
+  const hasPage = useDeferredValue(useReaderState((state) => state.page !== null && !state.hasFailed))
   const isFinished = useReaderState((state) => state.overlay === "finished")
   useBackAction()
   return (
@@ -51,6 +52,8 @@ export function ReaderOverlays(): ReactNode {
       <ReaderStatusBar />
       {hasPage && (
         <>
+          <PageEdge side="left" />
+          <PageEdge side="right" />
           <ReaderChrome />
           <ContentsSheet />
           <ReaderAppearanceSheet />

@@ -47,13 +47,14 @@ main {
   direction: var(--reader-direction);
   font-family: var(--reader-font-family);
   line-height: var(--reader-line-spacing);
+  transform: translateY(0);
 }
 
 .part[data-state="hidden"] {
   display: none;
 }
 
+/* Changing one transform to another needs no second layout, whereas changing the opacity or visibility does. */
 .part[data-state="measuring"] {
-  opacity: 0;
-  pointer-events: none;
+  transform: translateY(200vh);
 }

@@ -33,7 +33,7 @@ export class PartView {
     markSingleImage(this.root)
   }
 
-  /** Inserts the part, invisible, and resolves when nothing that affects its layout is still loading. */
+  /** Inserts the part off screen, and resolves when nothing that affects its layout is still loading. */
   async mount(container: Element): Promise<void> {
     container.append(this.element)
     await Promise.all([waitForResources(this.root), document.fonts.ready])
@@ -48,7 +48,7 @@ export class PartView {
     await document.fonts.ready
   }
 
-  /** "hidden" skips layout altogether, and "measuring" lays out without painting. */
+  /** "hidden" skips layout altogether, and "measuring" lays out off screen. */
   setState(state: "hidden" | "measuring" | "adjacent" | "current"): void {
     this.element.dataset.state = state
     this.element.ariaHidden = String(state !== "current")
