@@ -23,7 +23,7 @@ defineScenes("reader", async (app, capture) => {
   await reader.setPro(true)
   await app.setPreferences({ theme: "auto" })
   await reader.selectOption("Bilingual")
-  await reader.turnPages(1)
+  await reader.tapAt(0.5)
   await capture("reader-bilingual", { isMain: true })
 })
 

@@ -55,9 +55,14 @@
   }
 
   sub,
-  sup {
+  sup,
+  :is(a[*|type~="noteref"], .fnanchor, .sup, .super, .superscript):not(sup *, :has(sup)) {
     font-size: 0.72em !important;
     line-height: 0 !important;
+  }
+
+  a[*|type~="noteref"]:not(sup *, :has(sup)) {
+    vertical-align: super;
   }
 
   rt {

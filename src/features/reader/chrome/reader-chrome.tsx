@@ -7,6 +7,7 @@ import { ToolBar, ToolPills } from "@/features/reading-tools/tool-overlays"
 import { closeReader } from "../leave-button"
 import { useReaderSession, useReaderState } from "../reader-context"
 import { areControlsVisible, showOverlay } from "../session/reader-store"
+import { useNavigationEntries } from "../use-navigation-entries"
 import { CONTROL_SIZE, useReaderLayout } from "../use-reader-layout"
 import { ChapterLabel } from "./chapter-label"
 import { ModeToggle } from "./mode-toggle"
@@ -89,6 +90,8 @@ function ActionColumn(): ReactNode {
 /** The floating controls. They lie in the bands that the text leaves free, so showing them never repaginates. */
 export function ReaderChrome(): ReactNode {
   const { top, bottom, left, right } = useReaderLayout().controlInsets
+  // Keeps the entries loaded, so that the chapter's title appears together with the controls.
+  useNavigationEntries()
   const isSelecting = useReaderState((state) => state.isSelecting)
   const isVisible = useReaderState(areControlsVisible)
   const areActionsVisible = useReaderState((state) => state.overlay === "actions")
