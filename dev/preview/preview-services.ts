@@ -11,9 +11,14 @@ import { browserShareSheet } from "./browser-share-sheet"
 import { IframeWebView } from "./iframe-web-view"
 import { connectFakesToBrowser, previewFakes } from "./preview-fakes"
 
+/** The browser's SQLite pays for every page that it writes, and offers WAL only under exclusive locking. */
+const BROWSER_PRAGMAS =
+  "PRAGMA page_size = 32768; PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY"
+
 export async function createPreviewServices(): Promise<Omit<Services, "diagnostics">> {
   connectFakesToBrowser()
   const [database, fileStorage] = await Promise.all([openDeviceDatabase(), BrowserFileStorage.open()])
+  await database.executeScript(BROWSER_PRAGMAS)
   return {
     ...previewFakes,
     database,
