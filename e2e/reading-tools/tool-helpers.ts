@@ -5,7 +5,7 @@ import type { PreviewApp } from "../support/preview-app"
 type Side = "original" | "translation"
 
 /** The reader with its selection menu, its action pills and its highlight. */
-export class ToolScreen extends ReaderScreen {
+class ToolScreen extends ReaderScreen {
   readonly sheet: Locator
 
   constructor(private readonly previewApp: PreviewApp) {
