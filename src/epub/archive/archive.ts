@@ -1,7 +1,7 @@
 import { EpubError } from "../epub-error"
 import type { YieldIfDue } from "../time-slicing"
 import { type DirectoryRecord, readCentralDirectory } from "./central-directory"
-import { decodeEntryName, listAlternativeNames } from "./entry-names"
+import { decodeEntryName, listAlternativeNames, maskNonAscii } from "./entry-names"
 import { assertWithinLimit } from "./limits"
 import { getPathKey, normalizePath, resolveHref } from "./paths"
 import type { ByteSource } from "./zip-format"
@@ -68,20 +68,33 @@ export async function openArchive(source: ByteSource, yieldIfDue: YieldIfDue): P
 
   const entriesByPath = new Map<string, ArchiveEntry>()
   const entriesByKey = new Map<string, ArchiveEntry>()
+  // Entries whose names are in an unknown code page. Null when several have the same mask.
+  const entriesByMask = new Map<string, ArchiveEntry | null>()
   for (const zipEntry of zipEntries) {
     if (!zipEntry.path.startsWith(rootDirectory)) continue
-    for (const name of listAlternativeNames(zipEntry.record.nameBytes)) {
+    const alternativeNames = listAlternativeNames(zipEntry.record.nameBytes)
+    for (const name of alternativeNames) {
       const path = stripRoot(normalizePath(name))
       entriesByKey.set(getPathKey(path), { ...zipEntry, path })
     }
     const entry = { ...zipEntry, path: stripRoot(zipEntry.path) }
     entriesByPath.set(entry.path, entry)
     entriesByKey.set(getPathKey(entry.path), entry)
+    if (alternativeNames.length > 0) {
+      const mask = maskNonAscii(entry.path)
+      entriesByMask.set(mask, entriesByMask.has(mask) ? null : entry)
+    }
     await yieldIfDue()
   }
+
+  function findEntryByMask(path: string): ArchiveEntry | null {
+    const entry = entriesByMask.get(maskNonAscii(path))
+    return entry ? { ...entry, path } : null
+  }
+
   return {
     entries: [...entriesByPath.values()],
-    findEntry: (path) => entriesByPath.get(path) ?? entriesByKey.get(getPathKey(path)) ?? null,
+    findEntry: (path) => entriesByPath.get(path) ?? entriesByKey.get(getPathKey(path)) ?? findEntryByMask(path),
   }
 }
 

@@ -27,3 +27,11 @@ export function listAlternativeNames(nameBytes: Uint8Array): string[] {
   if (decodeUtf8(nameBytes) !== null) return []
   return SYSTEM_CODE_PAGES.map((encoding) => new TextDecoder(encoding).decode(nameBytes))
 }
+
+/** Equal for every single-byte reading of a name, since code pages agree only on ASCII. */
+export function maskNonAscii(name: string): string {
+  return name
+    .normalize("NFC")
+    .replace(/[^ -~]/g, "?")
+    .toLowerCase()
+}

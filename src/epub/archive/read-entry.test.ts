@@ -21,6 +21,12 @@ test.each([
   ["UTF-16 with a byte order mark", encodeText("\ufeff<p>été</p>", "utf16le"), "été"],
   ["ISO-8859-1", encodeText('<?xml version="1.0" encoding="ISO-8859-1"?><p>été</p>', "latin1"), "été"],
   ["windows-1251", encodeText('<?xml version="1.0" encoding="windows-1251"?><p>\xe4\xe0</p>', "latin1"), "да"],
+  [
+    "a declaration after a line break",
+    encodeText('\r\n<?xml version="1.0" encoding="latin1"?><p>été</p>', "latin1"),
+    "été",
+  ],
+  ["GBK", encodeText('<?xml version="1.0" encoding="gb2312"?><p>\xb7\xe2</p>', "latin1"), "封"],
   ["Shift_JIS", encodeText('<?xml version="1.0" encoding="Shift_JIS"?><p>\x95\x5c</p>', "latin1"), "表"],
   [
     "UTF-8 despite a stale meta element",

@@ -12,6 +12,7 @@ const DECODING_CHUNK_SIZE = 128 * 1024
 /** Enough compressed data for JSZip to emit its first 16 KB chunk. */
 const HEADER_DATA_SIZE = 32 * 1024
 const BLOCK_SIZE = 1024 * 1024
+const WHITESPACE_BYTES = [0x09, 0x0a, 0x0d, 0x20]
 const CHARSET_RULE_PATTERN = /^@charset ["']([\w-]+)["'];/
 
 /** JSZip documents `internalStream`, but its type declarations omit it. */
@@ -113,7 +114,9 @@ export async function readEntryBytes(entry: ArchiveEntry, yieldIfDue: YieldIfDue
 
 /** The byte order mark or the XML declaration selects the encoding; a stale `meta` element lies past `maxBytes`. */
 async function decodeText(bytes: Uint8Array, yieldIfDue: YieldIfDue, defaultEncoding = "utf-8"): Promise<string> {
-  const encoding = getEncoding(bytes, { defaultEncoding, maxBytes: 64 })
+  // Templates often leave a line break before the XML declaration.
+  const markupStart = bytes.findIndex((byte) => !WHITESPACE_BYTES.includes(byte))
+  const encoding = getEncoding(bytes.subarray(markupStart), { defaultEncoding, maxBytes: 64 })
   // The Encoding Standard's name for the obsolete encodings that it has no decoder for.
   if (encoding === "replacement") throw new EpubError("invalid_archive", "the declared encoding is not supported")
   const decoder = new TextDecoder(encoding)

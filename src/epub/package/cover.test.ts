@@ -22,6 +22,19 @@ test.each<[string, EpubOptions]>([
     "a page in the guide",
     { chapters: [TEXT, '<img src="images/a.png"/>'], guide: '<reference type="cover" href="chapter-2.xhtml"/>' },
   ],
+  ["a meta element with its path from the root", { metadata: '<meta name="cover" content="OEBPS/images/a.png"/>' }],
+  ["a meta element with its file name", { metadata: '<meta name="cover" content="a.png"/>' }],
+  ["a capitalized meta name", { metadata: '<meta name="Cover" content="resource-1"/>' }],
+  ["a capitalized guide type", { guide: '<reference type="Cover" href="images/a.png"/>' }],
+  ["Microsoft Reader's guide type", { guide: '<reference type="other.ms-coverimage-standard" href="images/a.png"/>' }],
+  [
+    "a page in the guide that also shows the title",
+    {
+      chapters: [TEXT, '<img src="images/a.png"/><p>Le Voyage extraordinaire, par Claire Martin</p>'],
+      guide: '<reference type="cover" href="chapter-2.xhtml"/>',
+    },
+  ],
+  ["a page that is named as a cover", { chapters: [TEXT, { path: "cover.xhtml", body: '<img src="images/a.png"/>' }] }],
   ["its id", { resources: [{ ...IMAGE, id: "Cover.png" }] }],
   ["an SVG on the first page", { chapters: [SVG_WRAPPER, TEXT] }],
   [
@@ -35,6 +48,10 @@ test.each<[string, EpubOptions]>([
   ],
 ])("finds the cover by %s", async (_, options) => {
   expect(await findCoverPath(options)).toBe("OEBPS/images/a.png")
+})
+
+test("finds an image that is named as a cover but missing from the manifest", async () => {
+  expect(await findCoverPath({ files: { "OEBPS/cover.png": PNG_BYTES } })).toBe("OEBPS/cover.png")
 })
 
 test.each<[string, EpubOptions]>([

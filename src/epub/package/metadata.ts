@@ -43,7 +43,7 @@ export function parseMetadata(packageElement: XmlElement): Metadata {
     getText(metaElements.find(({ attributes }) => attributes.refines === `#${id}` && attributes.property === property))
   const findBookProperty = (name: string): string | null => {
     const meta = metaElements.find(
-      ({ attributes }) => !attributes.refines && (attributes.property ?? attributes.name) === name,
+      ({ attributes }) => !attributes.refines && (attributes.property ?? attributes.name)?.toLowerCase() === name,
     )
     return meta?.attributes.content?.trim() ?? getText(meta)
   }

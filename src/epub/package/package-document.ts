@@ -71,13 +71,19 @@ async function parseList(
   return items
 }
 
+/** Some tools leave URL delimiters in a file name unescaped, and some write the path from the archive's root. */
+export function findPackageReference(archive: Archive, packagePath: string, href: string): ArchiveEntry | null {
+  if (href.trim() === "") return null
+  return (
+    findReferencedEntry(archive, packagePath, href.replace(/[#?:]/g, encodeURIComponent)) ??
+    findReferencedEntry(archive, packagePath, href) ??
+    findReferencedEntry(archive, "", href)
+  )
+}
+
 function parseManifestItem({ attributes }: XmlElement, packagePath: string, archive: Archive): ManifestItem {
   const href = attributes.href ?? ""
-  // Some tools leave "#" and "?" in a file name unescaped.
-  const escapedHref = href.replace(/[#?]/g, encodeURIComponent)
-  const entry = href
-    ? (findReferencedEntry(archive, packagePath, escapedHref) ?? findReferencedEntry(archive, packagePath, href))
-    : null
+  const entry = findPackageReference(archive, packagePath, href)
   const path = entry?.path ?? resolveHref(packagePath, href)?.path ?? href
   const mediaType = attributes["media-type"]?.trim().toLowerCase() ?? ""
   return {
@@ -102,11 +108,25 @@ function findDisplayedItem(item: ManifestItem, itemsById: Map<string, ManifestIt
   return [...chain].find((candidate) => candidate.kind !== "other" && candidate.entry) ?? item
 }
 
-function parseSpine(itemrefs: XmlElement[], itemsById: Map<string, ManifestItem>): SpineItem[] {
+/** Some tools give one id to a page and its image, or to several chapters. */
+function groupDocumentsById(manifest: ManifestItem[]): Map<string, ManifestItem[]> {
+  const documentsById = new Map<string, ManifestItem[]>()
+  for (const item of manifest) {
+    if (item.kind !== "document" || !item.entry) continue
+    const documents = documentsById.get(item.id)
+    if (documents) documents.push(item)
+    else documentsById.set(item.id, [item])
+  }
+  return documentsById
+}
+
+function parseSpine(itemrefs: XmlElement[], manifest: ManifestItem[]): SpineItem[] {
+  const itemsById = new Map(manifest.map((item) => [item.id, item]))
+  const unusedDocumentsById = groupDocumentsById(manifest)
   const spineByPath = new Map<string, SpineItem>()
   for (const { attributes } of itemrefs) {
     const idref = attributes.idref?.trim() ?? ""
-    const declaredItem = itemsById.get(idref)
+    const declaredItem = unusedDocumentsById.get(idref)?.shift() ?? itemsById.get(idref)
     const item = declaredItem ? findDisplayedItem(declaredItem, itemsById) : null
     const path = item?.path ?? idref
     if (spineByPath.has(path)) continue
@@ -130,8 +150,7 @@ export async function parsePackageDocument(
     manifest.push(parseManifestItem(element, path, archive))
     await yieldIfDue()
   }
-  const itemsById = new Map(manifest.map((item) => [item.id, item]))
-  const spine = parseSpine(await parseList(packageElement, { list: "spine", item: "itemref" }, yieldIfDue), itemsById)
+  const spine = parseSpine(await parseList(packageElement, { list: "spine", item: "itemref" }, yieldIfDue), manifest)
   if (spine.length === 0) throw new EpubError("missing_package", "the package document has no spine item")
 
   const presentItems = manifest.filter((item) => item.entry)

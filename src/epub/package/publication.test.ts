@@ -39,6 +39,16 @@ describe("metadata", () => {
     expect(metadata.title).toBe("L’été & l&lt;")
   })
 
+  test.each(["I <3 Paris", "A < B"])("keeps the bare less-than sign in the title %s", async (title) => {
+    expect((await openPackage({ title })).metadata.title).toBe(title)
+  })
+
+  test("reads a package whose DOCTYPE declares a parameter entity", async () => {
+    const transformPackage = (xml: string) => xml.replace("<package", '<!DOCTYPE package [<!ENTITY % a "b">]><package')
+
+    expect((await openPackage({ transformPackage })).metadata.title).toBe("Le Voyage")
+  })
+
   test("prefers the main title", async () => {
     const metadata = '<dc:title id="main">Germinal</dc:title><meta refines="#main" property="title-type">main</meta>'
 
@@ -136,5 +146,29 @@ describe("spine", () => {
     const files = { "META-INF/encryption.xml": buildEncryptionXml("OEBPS/removed.xhtml") }
 
     expect(await listSpinePaths({ files })).toEqual(["OEBPS/chapter-1.xhtml"])
+  })
+})
+
+test.each([
+  ["has an unescaped colon", "One: a.xhtml", "One: a.xhtml"],
+  ["starts at the archive's root", "a.xhtml", "OEBPS/a.xhtml"],
+])("finds a chapter whose href %s", async (_, path, href) => {
+  expect(await listSpinePaths({ chapters: [{ path, href }] })).toEqual([`OEBPS/${path}`])
+})
+
+describe("duplicate manifest ids", () => {
+  test("keeps both chapters that share an id", async () => {
+    const transformPackage = (xml: string) => xml.replaceAll('"chapter-2"', '"chapter-1"')
+
+    expect(await listSpinePaths({ chapters: ["Un", "Deux"], transformPackage })).toEqual([
+      "OEBPS/chapter-1.xhtml",
+      "OEBPS/chapter-2.xhtml",
+    ])
+  })
+
+  test("prefers the chapter to an image with its id", async () => {
+    const resources = [{ id: "chapter-1", path: "a.png", mediaType: "image/png", content: "image" }]
+
+    expect(await listSpinePaths({ resources })).toEqual(["OEBPS/chapter-1.xhtml"])
   })
 })

@@ -1,6 +1,7 @@
 import { decodeHTMLAttribute } from "entities"
 
 const EMBEDDING_TAG_PATTERN = /<(?:\w+:)?(?:img|image|link|use|source|track|audio|video|object|embed|input)\s[^<>]*>/gi
+const HYPERLINK_TAG_PATTERN = /<a\s[^<>]*>/g
 const URL_ATTRIBUTE_PATTERN = /[\s:](src|srcset|href|poster|data)\s*=\s*(?:"([^"]*)"|'([^']*)')/gi
 const STYLE_URL_PATTERN = /(?:url\(|@import)\s*(?:"([^"\n]*)"|'([^'\n]*)')|url\(((?:\\.|[^()"'\\])*)\)/gi
 const INLINE_STYLE_URL_PATTERN = /url\([^<>\n]{1,1000}|@import[^<>\n]{1,1000}/g
@@ -25,4 +26,8 @@ export function listMarkupReferences(html: string): string[] {
     ...(html.match(EMBEDDING_TAG_PATTERN) ?? []).flatMap(listTagReferences),
     ...(html.match(INLINE_STYLE_URL_PATTERN) ?? []).flatMap((css) => listStyleReferences(decodeHTMLAttribute(css))),
   ]
+}
+
+export function listHyperlinks(html: string): string[] {
+  return (html.match(HYPERLINK_TAG_PATTERN) ?? []).flatMap(listTagReferences)
 }

@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from "entities"
 import { type X2jOptions, XMLParser } from "fast-xml-parser"
+import { extractInternalSubset } from "../content/entities"
 
 /** Names are lowercase and have no namespace prefix. */
 export interface XmlElement {
@@ -14,6 +15,8 @@ type OrderedNode = Record<string, unknown>
 
 const TEXT_KEY = "#text"
 const ATTRIBUTES_KEY = ":@"
+/** As in "I <3 Paris". It would open an element that swallows the rest of the document. */
+const BARE_LESS_THAN_PATTERN = /<(?=[\s\d<=-])/g
 
 function ignoreCall(): void {}
 
@@ -60,8 +63,10 @@ function createElement(name: string, attributes: XmlElement["attributes"], nodes
 export function parseXml(source: string, unparsedNames: string[] = []): XmlElement | null {
   const stopNodes = ["description", ...unparsedNames].map((name) => `*.${name}`)
   const parser = new XMLParser({ ...PARSER_OPTIONS, stopNodes })
+  // The parser rejects some valid declarations, such as parameter entities.
+  const markup = extractInternalSubset(source).markup.replace(BARE_LESS_THAN_PATTERN, "&lt;")
   try {
-    return createElement("", {}, parser.parse(source) as OrderedNode[])
+    return createElement("", {}, parser.parse(markup) as OrderedNode[])
   } catch {
     return null
   }
