@@ -65,6 +65,17 @@ test("a long press offers Rename, which refuses a blank title", async ({ app, pa
   await expect(getBookCard(page, "Night Train")).toBeVisible()
 })
 
+test("dismissing Rename asks before it discards the typed title", async ({ app, page }) => {
+  await app.addBook(await buildLongEpub(1))
+  await chooseMenuItem(page, "More actions for Le Train de nuit", "Rename")
+  await page.getByRole("textbox", { name: "Title" }).fill("Night Train")
+
+  await getButton(page, "Close").click()
+  await answerAlert(page, "Keep editing")
+
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Night Train")
+})
+
 test("Delete removes a book only after a confirmation", async ({ app, page }) => {
   await app.addBook(await buildLongEpub(1))
 

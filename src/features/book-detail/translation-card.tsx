@@ -8,6 +8,7 @@ import { SHADOWS } from "@/design/layout"
 import { usePalette } from "@/design/palette-context"
 import { usePairStatus } from "../language-picker/engine-queries"
 import { EngineAttribution } from "../settings/engine-attribution"
+import { useIsDownloading } from "./language-downloads"
 import { LanguagePair } from "./language-pair"
 import { Notice } from "./notice"
 import { type BookAction, findPairProblem, isActionEnabled, listBookActions } from "./translation-state"
@@ -35,15 +36,18 @@ export function TranslationCard({ book }: { book: Book }): ReactNode {
   const pairStatus = usePairStatus(book.sourceLang, book.targetLang)
   const pairProblem = findPairProblem(book, pairStatus)
   const actions = listBookActions(book)
+  const isDownloading = useIsDownloading(book)
 
   function renderButton(action: BookAction, variant: "filled" | "tonal" | "outlined"): ReactNode {
+    const isLoading = action === "download" && isDownloading
     return (
       <Button
         key={action}
-        label={t(`bookDetail.actions.${action}`)}
+        label={t(isLoading ? "bookDetail.download.running" : `bookDetail.actions.${action}`)}
         icon={ACTION_ICONS[action]}
         variant={variant}
         isDisabled={!isActionEnabled(action, book, pairProblem)}
+        isLoading={isLoading}
         style={variant === "filled" ? { width: "100%" } : { flexGrow: 1, minWidth: "45%", maxWidth: "100%" }}
         onPress={() => runAction(action)}
       />

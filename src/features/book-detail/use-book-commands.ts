@@ -17,6 +17,7 @@ import { EngineError } from "@/services/translation-engine"
 import { useRuntime } from "@/store/runtime-context"
 import { useOpenExport } from "../export/use-open-export"
 import { openReader } from "../library/book-navigation"
+import { markDownloadRequested } from "./language-downloads"
 import type { BookAction } from "./translation-state"
 
 type JobAction = Exclude<BookAction, "read" | "export">
@@ -48,7 +49,7 @@ export function useBookCommands(book: Book): (action: BookAction) => void {
     })
     if (choice !== "download") return
     await requestLanguageDownload(runtime, book.id)
-    showToast(t("bookDetail.download.started"), "accent")
+    markDownloadRequested(book)
   }
 
   async function queueJob(command: typeof startTranslation): Promise<void> {

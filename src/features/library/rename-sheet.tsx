@@ -8,18 +8,24 @@ import type { Book } from "@/db/book-repository"
 import { renameBook } from "@/domain/library/rename-book"
 import { getStorageErrorCode } from "@/domain/storage-errors"
 import { useRuntime } from "@/store/runtime-context"
+import { useSheetDraft } from "../reading-tools/use-sheet-draft"
 
-function RenameForm({ book, onSaved }: { book: Book; onSaved: () => void }): ReactNode {
+function RenameForm({ book, isOpen, onClose }: { book: Book; isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation()
   const runtime = useRuntime()
-  const [title, setTitle] = useState(book.title)
   const [errorMessage, setErrorMessage] = useState<string>()
+  const { draft: title, setDraft: setTitle, sheetProps } = useSheetDraft(isOpen, book.title, closeForm)
   const { mutate: saveTitle, isPending } = useMutation({
     mutationFn: () => renameBook(runtime, book.id, title),
-    onSuccess: onSaved,
+    onSuccess: closeForm,
     // A toast would appear behind the sheet.
     onError: (error) => setErrorMessage(t(`common.error.${getStorageErrorCode(error)}`)),
   })
+
+  function closeForm(): void {
+    setErrorMessage(undefined)
+    onClose()
+  }
 
   function submitTitle(): void {
     if (title.trim() === "") setErrorMessage(t("library.rename.required"))
@@ -27,7 +33,7 @@ function RenameForm({ book, onSaved }: { book: Book; onSaved: () => void }): Rea
   }
 
   return (
-    <>
+    <Sheet {...sheetProps} title={t("library.rename.title")}>
       <TextField
         label={t("library.rename.label")}
         value={title}
@@ -43,19 +49,14 @@ function RenameForm({ book, onSaved }: { book: Book; onSaved: () => void }): Rea
         onSubmitEditing={submitTitle}
       />
       <Button label={t("common.save")} isLoading={isPending} onPress={submitTitle} />
-    </>
+    </Sheet>
   )
 }
 
 /** Open while `book` is not null. */
 export function RenameSheet({ book, onClose }: { book: Book | null; onClose: () => void }): ReactNode {
-  const { t } = useTranslation()
   // The form stays in the sheet while it slides away.
   const [displayedBook, setDisplayedBook] = useState(book)
   if (book !== null && book !== displayedBook) setDisplayedBook(book)
-  return (
-    <Sheet isOpen={book !== null} onClose={onClose} title={t("library.rename.title")}>
-      {displayedBook && <RenameForm key={displayedBook.id} book={displayedBook} onSaved={onClose} />}
-    </Sheet>
-  )
+  return displayedBook && <RenameForm book={book ?? displayedBook} isOpen={book !== null} onClose={onClose} />
 }
