@@ -58,6 +58,9 @@ defineScenes("book detail with a language problem", async (app, capture) => {
   await capture("book-detail-download")
   await answerAlert(page, "Not now")
   await capture("book-detail-waiting", { isMain: true })
+  await getButton(page, "Download languages").click()
+  await answerAlert(page, "Download")
+  await capture("book-detail-downloading")
 
   await app.configureFakes({ translationEngine: { refusedPairs: [{ sourceLang: "ar", targetLang: "en" }] } })
   await app.openRoute(`/book/${await app.addBook("ar")}`)
@@ -65,6 +68,10 @@ defineScenes("book detail with a language problem", async (app, capture) => {
 
   await app.openRoute(`/book/${await app.addBook(await buildLongEpub(1), { targetLang: "fr" })}`)
   await capture("book-detail-same-language")
+
+  const unidentifiableEpub = await buildLongEpub(0, { language: "und", chapters: ["<p>Zzyzx qwrt.</p>"] })
+  await app.openRoute(`/book/${await app.addBook(unidentifiableEpub)}`)
+  await capture("book-detail-unknown-source")
 })
 
 defineScenes("book detail after a failure", async (app, capture) => {
