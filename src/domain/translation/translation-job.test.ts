@@ -46,6 +46,16 @@ test("announces each committed batch", async () => {
   expect(batchSizes).toEqual([20, 5])
 })
 
+test("computes progress from the segments of the whole book, not from its chapters", async () => {
+  const { context, bookId } = await createBookContext([20, 60])
+  const pendingBooks = []
+  context.events.subscribe((event) => event.type === "segmentsChanged" && pendingBooks.push(readBook(context, bookId)))
+
+  await translateTestBook(context, bookId)
+
+  expect((await Promise.all(pendingBooks)).map(({ progress }) => progress)).toEqual([0.25, 0.5, 0.75, 1])
+})
+
 test("records the end of a job as an anonymous event", async () => {
   const { context, bookId } = await createBookContext([1])
 

@@ -20,6 +20,16 @@ describe("runs", () => {
     expect(await extractTexts(body)).toEqual(expected)
   })
 
+  test.each(["p", "h1", "h2", "h3", "h4", "h5", "h6", "li", "blockquote", "td"])(
+    "makes one segment of each %s",
+    async (name) => {
+      expect(await extractTexts(`<${name}>Un. Deux.</${name}><${name}>Trois.</${name}>`)).toEqual([
+        "Un. Deux.",
+        "Trois.",
+      ])
+    },
+  )
+
   test("ends a long run at a break that is doubled or follows a sentence", async () => {
     const line = "mot ".repeat(100).trim()
     expect(await extractTexts(`<p>${line}<br/>${line}.<br/>${line}<br/><br/>${line}</p>`)).toEqual([
