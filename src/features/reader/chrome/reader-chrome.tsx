@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Platform, useWindowDimensions, View, type ViewStyle } from "react-native"
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native"
 import Animated, { FadeIn, FadeInDown, FadeOut } from "react-native-reanimated"
+import { applyOpacity } from "@/design/palettes"
 import { BookmarkButton } from "@/features/reading-tools/bookmark-button"
 import { ToolBar, ToolPills } from "@/features/reading-tools/tool-overlays"
 import { closeReader } from "../leave-button"
@@ -9,6 +10,7 @@ import { useReaderSession, useReaderState } from "../reader-context"
 import { areControlsVisible, showOverlay } from "../session/reader-store"
 import { useNavigationEntries } from "../use-navigation-entries"
 import { CONTROL_SIZE, useReaderLayout } from "../use-reader-layout"
+import { useReaderTheme } from "../use-reader-theme"
 import { ChapterLabel } from "./chapter-label"
 import { ModeToggle } from "./mode-toggle"
 import { ProgressScrubber } from "./progress-scrubber"
@@ -18,6 +20,7 @@ import { SelectionBar } from "./selection-bar"
 
 const SHOW_DURATION_MS = 180
 const HIDE_DURATION_MS = 120
+const VEIL_OPACITY = 0.82
 const MAX_PILL_WIDTH = 320
 
 const ROW_STYLE: ViewStyle = { flexDirection: "row", alignItems: "center", gap: 6, pointerEvents: "box-none" }
@@ -73,6 +76,18 @@ function BottomControls(): ReactNode {
   )
 }
 
+/** Fades the text, which would otherwise show between the pills. */
+function PageVeil(): ReactNode {
+  const { page } = useReaderTheme()
+  return (
+    <Animated.View
+      entering={FadeIn.duration(SHOW_DURATION_MS)}
+      exiting={FadeOut.duration(HIDE_DURATION_MS)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(page, VEIL_OPACITY), pointerEvents: "none" }]}
+    />
+  )
+}
+
 function ActionColumn(): ReactNode {
   const width = Math.min(Math.round(useWindowDimensions().width * 0.72), MAX_PILL_WIDTH)
   return (
@@ -97,6 +112,7 @@ export function ReaderChrome(): ReactNode {
   const areActionsVisible = useReaderState((state) => state.overlay === "actions")
   return (
     <>
+      {areActionsVisible && <PageVeil />}
       <View collapsable={false} style={{ position: "absolute", top, left, right, pointerEvents: "box-none" }}>
         {isVisible && <TopControls />}
         <View className="absolute left-0 top-0">
