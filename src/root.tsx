@@ -13,7 +13,8 @@ import type { Services } from "@/services/services"
 
 void SplashScreen.preventAutoHideAsync()
 
-const routeContext = require.context("./app", true, /\.tsx?$/)
+/** A constant element: ExpoRoot remounts every screen whenever it renders again. */
+const routes = <ExpoRoot context={require.context("./app", true, /\.tsx?$/)} />
 
 /** Android can recreate the activity, and so mount Root again, while the JavaScript runtime and its jobs live on. */
 let startup: Promise<Application> | null = null
@@ -48,7 +49,7 @@ export function Root({ createServices, children }: RootProps): ReactNode {
         )}
         {typeof application === "object" && (
           <ApplicationProvider application={application}>
-            <ExpoRoot context={routeContext} />
+            {routes}
             {children}
           </ApplicationProvider>
         )}
