@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native"
 import { usePalette } from "@/design/palette-context"
+import { applyOpacity } from "@/design/palettes"
 import { AppText, type Tone } from "./app-text"
 import { Icon, type IconName } from "./icon"
 import { Touchable } from "./touchable"
@@ -40,7 +41,7 @@ export function Button({
   const variantStyles: Partial<Record<ButtonVariant, ViewStyle>> = {
     filled: { backgroundColor: palette.accent },
     tonal: { backgroundColor: palette.selected },
-    outlined: { borderWidth: 1, borderColor: palette.border },
+    outlined: { borderWidth: 1, borderColor: applyOpacity(palette.muted, 0.4) },
   }
   return (
     <Touchable

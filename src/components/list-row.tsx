@@ -14,6 +14,8 @@ interface ListRowProps {
   icon?: IconName
   /** A control or badge at the trailing edge. */
   accessory?: ReactNode
+  /** For a row that opens another screen or a picker. */
+  hasChevron?: boolean
   isDestructive?: boolean
   isDisabled?: boolean
   onPress?: () => void
@@ -25,6 +27,7 @@ export function ListRow({
   value,
   icon,
   accessory,
+  hasChevron = false,
   isDestructive = false,
   isDisabled = false,
   onPress,
@@ -48,6 +51,11 @@ export function ListRow({
         </AppText>
       )}
       {accessory}
+      {hasChevron && (
+        <View className="-mx-1.5">
+          <Icon name="chevron-right" size={22} tone="muted" />
+        </View>
+      )}
     </>
   )
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>

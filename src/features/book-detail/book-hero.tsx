@@ -27,6 +27,7 @@ interface BookHeroProps {
 export function BookHero({ book, coverWidth, style }: BookHeroProps): ReactNode {
   const coverUri = useCoverUri(book)
   const { title, translatedTitle, author } = book
+  const hasSubtitle = translatedTitle !== null && translatedTitle !== title
   const isTitleSmall = coverWidth < 120 || title.length > LONG_TITLE_LENGTH
   return (
     <PaletteProvider palette={DARK_PALETTE}>
@@ -37,7 +38,7 @@ export function BookHero({ book, coverWidth, style }: BookHeroProps): ReactNode 
           <View style={[StyleSheet.absoluteFill, { backgroundColor: SCRIM_COLOR, opacity: coverUri ? 1 : 0.7 }]} />
         </View>
         <LibraryCover book={book} width={coverWidth} hasShadow />
-        <View className="w-full gap-1 px-6">
+        <View className="w-full gap-1 px-6" style={!hasSubtitle && styles.subtitleReserve}>
           <AppText
             className="text-center"
             role="heading"
@@ -47,7 +48,7 @@ export function BookHero({ book, coverWidth, style }: BookHeroProps): ReactNode 
           >
             {title}
           </AppText>
-          {translatedTitle !== null && translatedTitle !== title && (
+          {hasSubtitle && (
             <AppText className="text-center italic" numberOfLines={2}>
               {translatedTitle}
             </AppText>
@@ -76,5 +77,7 @@ const styles = StyleSheet.create({
   backdrop: { position: "absolute", inset: 0, overflow: "hidden" },
   // Oversized, because a blur fades out at the image's edges.
   blurredCover: { position: "absolute", inset: -80 },
+  // The subtitle's line, so that its arrival does not move the buttons below it during a translation.
+  subtitleReserve: { paddingVertical: 14 },
   largeTitle: { fontSize: 26, lineHeight: 32 },
 })

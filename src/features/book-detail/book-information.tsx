@@ -2,7 +2,6 @@ import { router } from "expo-router"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { AppText } from "@/components/app-text"
-import { Icon } from "@/components/icon"
 import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { Touchable } from "@/components/touchable"
@@ -54,7 +53,7 @@ export function BookInformation({ book }: { book: Book }): ReactNode {
           icon="spellcheck"
           title={t("bookDetail.glossary.title")}
           detail={t("bookDetail.glossary.detail")}
-          accessory={<Icon name="chevron-right" tone="muted" />}
+          hasChevron
           onPress={() => router.navigate(`/book/${book.id}/glossary`)}
         />
       </ListGroup>

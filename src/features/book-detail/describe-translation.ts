@@ -74,6 +74,11 @@ export function describeTranslation(t: TFunction, facts: TranslationFacts): Tran
     case "translated":
       return { title: t("library.status.translated"), message: passageCounts, tone: "success" }
     case "failed":
-      return { title: t("bookDetail.failure.title"), message: describeFailure(t, book), tone: "danger" }
+      return {
+        title: t("bookDetail.failure.title"),
+        message: describeFailure(t, book),
+        tone: "danger",
+        icon: book.translatedCount === 0 ? "priority-high" : undefined,
+      }
   }
 }

@@ -63,9 +63,15 @@ export function AboutScreen(): ReactNode {
         <ListRow
           icon="lock-outline"
           title={t("settings.privacy.title")}
+          hasChevron
           onPress={() => router.push("/about/privacy")}
         />
-        <ListRow icon="article" title={t("settings.licenses.title")} onPress={() => router.push("/about/licenses")} />
+        <ListRow
+          icon="article"
+          title={t("settings.licenses.title")}
+          hasChevron
+          onPress={() => router.push("/about/licenses")}
+        />
       </ListGroup>
       <AttributionSection />
     </ScrollScreen>

@@ -31,6 +31,7 @@ function TargetLanguageRow(): ReactNode {
         icon="translate"
         title={t("settings.languages.target")}
         value={selectedTag === null ? deviceLanguageName : getLanguageName(selectedTag)}
+        hasChevron
         onPress={() => setIsOpen(true)}
       />
       <LanguagePicker
@@ -68,6 +69,7 @@ function InterfaceLanguageRow(): ReactNode {
         icon="language"
         title={t("settings.languages.interface")}
         value={getNativeLanguageName(i18n.language)}
+        hasChevron
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={t("settings.languages.interface")} onClose={() => setIsOpen(false)}>

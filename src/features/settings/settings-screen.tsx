@@ -51,6 +51,7 @@ export function SettingsScreen(): ReactNode {
           icon="text-fields"
           title={t("settings.storage.fonts")}
           value={fontBytes > 0 ? formatFileSize(fontBytes) : t("settings.storage.none")}
+          hasChevron
           onPress={() => router.push("/fonts")}
         />
       </ListGroup>
@@ -62,6 +63,7 @@ export function SettingsScreen(): ReactNode {
           icon="info-outline"
           title={t("settings.about.title")}
           value={Constants.expoConfig?.version}
+          hasChevron
           onPress={() => router.push("/about")}
         />
       </ListGroup>

@@ -14,7 +14,7 @@ export function TabBar({ state, descriptors, navigation, insets, isRail }: TabBa
   const palette = usePalette()
   const barStyle = isRail
     ? { paddingTop: insets.top + 12, paddingLeft: insets.left, width: insets.left + 92, borderRightWidth: 1, gap: 8 }
-    : { flexDirection: "row" as const, paddingBottom: insets.bottom, paddingHorizontal: 8 }
+    : { flexDirection: "row" as const, paddingBottom: insets.bottom, paddingHorizontal: 8, borderTopWidth: 1 }
 
   return (
     <View role="tablist" style={[{ backgroundColor: palette.surface, borderColor: palette.border }, barStyle]}>
