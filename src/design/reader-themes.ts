@@ -1,6 +1,6 @@
 import { applyOpacity, DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palettes"
 
-export type ReaderThemeName = "light" | "sepia" | "dark"
+type ReaderThemeName = "light" | "sepia" | "dark"
 
 export interface ReaderTheme {
   page: string

@@ -13,8 +13,7 @@ export interface InternalTarget extends BookLocation {
   partIndex?: number
 }
 
-export type LinkTarget =
-  { type: "internal"; target: InternalTarget } | { type: "external"; url: string } | { type: "broken" }
+type LinkTarget = { type: "internal"; target: InternalTarget } | { type: "external"; url: string } | { type: "broken" }
 
 /** `href` is as written in the document of `sourcePart`. An unknown fragment yields its document's start. */
 export async function resolveLink(

@@ -13,7 +13,7 @@ const MAX_NOTE_PASSAGE_COUNT = 12
 const BACKLINK_SYMBOL_PATTERN = /\s*[↩↵⏎][\uFE0E\uFE0F]?/g
 const NOTE_CLASS_PATTERN = /(^|\s)(foot|end)?note(\s|$)/i
 
-export interface NotePassage {
+interface NotePassage {
   segmentOrder: number
   originalText: string
   /** Null while the passage is untranslated. */

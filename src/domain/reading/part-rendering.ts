@@ -7,11 +7,11 @@ import { renderPart, renderSegment } from "@/epub/content/render"
 import type { DomainContext } from "../domain-context"
 import type { BookPart } from "./book-outline"
 
-export interface ReaderRenderOptions extends Pick<Book, "sourceLang" | "targetLang"> {
+interface ReaderRenderOptions extends Pick<Book, "sourceLang" | "targetLang"> {
   mode: ReadingMode
 }
 
-export interface RenderedPart {
+interface RenderedPart {
   shell: DocumentShell
   bodyHtml: string
   /** The length of the book's text before each of the part's segments. */

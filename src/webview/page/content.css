@@ -265,7 +265,7 @@
   }
 
   [data-pair] {
-    margin-block-end: 1.1em !important;
+    margin-block-end: 1em !important;
     /* Space separates pairs, so a first-line indent is dropped. A hanging indent leaves the property unset. */
     text-indent: var(--reader-pair-indent) !important;
   }
@@ -276,12 +276,11 @@
   }
 
   [data-pair="short"] {
-    margin-block-end: 0.7em !important;
     break-inside: avoid;
   }
 
   [data-pair] > .twinleaf-translation {
-    margin-block-start: 0.35em !important;
+    margin-block-start: 0.2em !important;
     opacity: 0.6 !important;
   }
 
@@ -295,16 +294,11 @@
     text-emphasis: none !important;
   }
 
-  [data-pair="short"] > .twinleaf-translation {
-    margin-block-start: 0.05em !important;
-  }
-
   :is(h1, h2, h3, h4, h5, h6, td, th, caption, figcaption) > [data-pair]:last-child {
     margin-block-end: 0 !important;
   }
 
   :is(h1, h2, h3) .twinleaf-original + .twinleaf-translation {
-    margin-block-start: 0.2em !important;
     font-size: 0.85em !important;
   }
 

@@ -5,7 +5,7 @@ const MIN_SPREAD_COLUMN_WIDTH_EM = 17
 const MIN_SPREAD_WIDTH = 640
 const MIN_SPREAD_GAP = 32
 
-export interface PageGeometry {
+interface PageGeometry {
   left: number
   top: number
   /** The distance between two consecutive pages. */

@@ -14,11 +14,11 @@ import type { HostMessage, PageSettings, PassageHighlight } from "@/webview/prot
 import { PartProvider } from "./part-provider"
 import { areControlsVisible, createReaderStore, type ReaderStore, showOverlay, toggleControls } from "./reader-store"
 
-export interface BookHighlight extends PassageHighlight {
+interface BookHighlight extends PassageHighlight {
   spineIndex: number
 }
 
-export interface SessionOptions {
+interface SessionOptions {
   book: Pick<Book, "id" | "sourceLang" | "targetLang">
   outline: BookOutline
   position: ReadingPosition
