@@ -1,9 +1,8 @@
 import type { ReactNode } from "react"
-import { ActivityIndicator, StyleSheet, View } from "react-native"
-import { BookCover, getCoverRadius } from "@/components/book-cover"
+import { ActivityIndicator } from "react-native"
+import { BookCover, COVER_ASPECT_RATIO, getCoverRadius } from "@/components/book-cover"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
-import { applyOpacity } from "@/design/palettes"
 import { useCoverUri } from "./use-book-display"
 
 interface LibraryCoverProps {
@@ -12,23 +11,19 @@ interface LibraryCoverProps {
   hasShadow?: boolean
 }
 
-/** The cover of a stored book, dimmed under a spinner while it imports. */
+/** The cover of a stored book, or a spinner of the same size while it imports. */
 export function LibraryCover({ book, width, hasShadow }: LibraryCoverProps): ReactNode {
   const palette = usePalette()
   const coverUri = useCoverUri(book)
-  return (
-    <View style={{ width }}>
-      <BookCover title={book.title} author={book.author} imageUri={coverUri} width={width} hasShadow={hasShadow} />
-      {book.status === "importing" && (
-        <ActivityIndicator
-          style={[
-            StyleSheet.absoluteFill,
-            { borderRadius: getCoverRadius(width), backgroundColor: applyOpacity(palette.placeholder, 0.88) },
-          ]}
-          color={palette.accent}
-          size={width > 100 ? "large" : "small"}
-        />
-      )}
-    </View>
-  )
+  if (book.status === "importing") {
+    const height = Math.round(width * COVER_ASPECT_RATIO)
+    return (
+      <ActivityIndicator
+        style={{ width, height, borderRadius: getCoverRadius(width), backgroundColor: palette.placeholder }}
+        color={palette.accent}
+        size={width > 100 ? "large" : "small"}
+      />
+    )
+  }
+  return <BookCover title={book.title} author={book.author} imageUri={coverUri} width={width} hasShadow={hasShadow} />
 }
