@@ -1,22 +1,16 @@
 import fs from "node:fs/promises"
-import { tmpdir } from "node:os"
-import { basename, join } from "node:path"
-import { pathToFileURL } from "node:url"
+import { join } from "node:path"
 import { type BookStatus, findBook } from "@/db/book-repository"
-import { refreshEntitlement } from "@/domain/entitlement/entitlement"
 import { exportBook } from "@/domain/export/export-book"
 import { ExportError } from "@/domain/export/export-error"
-import { importBook } from "@/domain/library/import-book"
 import { ImportError } from "@/domain/library/import-error"
-import { createRuntime, type Runtime, startRuntime } from "@/domain/runtime"
+import type { Runtime } from "@/domain/runtime"
 import { changeBookLanguages } from "@/domain/translation/book-languages"
-import { startTranslation } from "@/domain/translation/translation-commands"
 import type { ReadingMode } from "@/epub/content/content-types"
 import type { TranslationEngine } from "@/services/translation-engine"
-import { openNodeConnection } from "./node-database"
-import { createNodeServices } from "./node-services"
+import { importFile, translateToEnd, withTemporaryLibrary } from "./temporary-library"
 
-export type StepName = "import" | "translate" | "export"
+type StepName = "import" | "translate" | "export"
 
 interface TranslateOptions {
   bookPath: string
@@ -26,8 +20,6 @@ interface TranslateOptions {
   modes: ReadingMode[]
   outputDirectory: string
   engine: TranslationEngine
-  /** Receives null between the steps. */
-  onStepChange?: (step: StepName | null) => void
 }
 
 interface TranslateReport {
@@ -46,21 +38,14 @@ async function runSteps(runtime: Runtime, options: TranslateOptions, report: Tra
 
   async function measureStep<Result>(name: StepName, step: () => Promise<Result>): Promise<Result> {
     const startMs = performance.now()
-    options.onStepChange?.(name)
     return step().finally(() => {
-      options.onStepChange?.(null)
       report.durationMs[name] += Math.round(performance.now() - startMs)
     })
   }
 
-  const { size: sizeBytes } = await fs.stat(bookPath)
-  const document = { uri: pathToFileURL(bookPath).href, name: basename(bookPath), sizeBytes }
-  const { id: bookId } = await measureStep("import", () => importBook(runtime, document, { targetLang }))
+  const { id: bookId } = await measureStep("import", () => importFile(runtime, bookPath, targetLang))
   await changeBookLanguages(runtime, bookId, { sourceLang, targetLang })
-  await measureStep("translate", async () => {
-    await startTranslation(runtime, bookId)
-    await runtime.translationQueue.waitUntilIdle()
-  })
+  await measureStep("translate", () => translateToEnd(runtime, bookId))
 
   const book = await findBook(runtime.database, bookId)
   if (!book) throw new Error(`book ${bookId} is missing after its import`)
@@ -85,22 +70,13 @@ export async function translateFile(options: TranslateOptions): Promise<Translat
     errorCount: 0,
     durationMs: { import: 0, translate: 0, export: 0 },
   }
-  const directory = await fs.mkdtemp(join(tmpdir(), "twinleaf-"))
-  const connection = openNodeConnection(join(directory, "library.db"))
-  const runtime = createRuntime(createNodeServices(connection, directory, options.engine))
-  const stopRuntime = await startRuntime(runtime)
   try {
-    await refreshEntitlement(runtime)
-    await runSteps(runtime, options, report)
+    await withTemporaryLibrary(options, (runtime) => runSteps(runtime, options, report))
     return report
   } catch (error) {
     if (error instanceof ImportError) return { ...report, errorCode: error.code }
     if (!(error instanceof ExportError)) throw error
     console.error(error)
     return { ...report, status: "failed", errorCode: error.code }
-  } finally {
-    stopRuntime()
-    connection.close()
-    await fs.rm(directory, { recursive: true, force: true })
   }
 }
