@@ -10,7 +10,7 @@ export function wrapBody(body: string, head = "") {
 }
 
 export function prepareSource(source: string) {
-  return prepareDocument(source, { yieldIfDue: async () => {} })
+  return prepareDocument(source, { path: "OEBPS/text/chapter.xhtml", yieldIfDue: async () => {} })
 }
 
 export async function normalizeBody(body: string) {

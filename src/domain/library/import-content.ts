@@ -11,6 +11,7 @@ import { listMarkupReferences } from "@/epub/package/references"
 import { readSpineSource } from "@/epub/package/spine-source"
 import type { YieldIfDue } from "@/epub/time-slicing"
 import type { Database } from "@/services/database"
+import { ChapterList } from "./chapter-list"
 import { ContentsBuilder } from "./contents-builder"
 import { LanguageSampler } from "./language-sampler"
 import type { ResourceExtractor } from "./resource-extractor"
@@ -61,14 +62,16 @@ export async function importContent(
   const languageSampler = new LanguageSampler()
   const chapters: NewChapter[] = []
   const unreadableHrefs: string[] = []
+  const chapterList = new ChapterList(publication)
+  for (const { path } of navigation.contents) chapterList.addLinkTarget(path)
 
-  for (const { idref, item, isLinear } of publication.packageDocument.spine) {
+  for (const { idref, item, isLinear } of chapterList.items) {
     const source = item && (await readSpineSource(publication.archive, item, yieldIfDue))
     if (!item || source === null) {
       unreadableHrefs.push(item?.path ?? idref)
       continue
     }
-    const document = await prepareDocument(source, { yieldIfDue })
+    const document = await prepareDocument(source, { path: item.path, yieldIfDue })
     const chapter: NewChapter = {
       id: getChapterId(bookId, chapters.length),
       bookId,
@@ -81,6 +84,10 @@ export async function importContent(
     }
     chapters.push(chapter)
     await storeChapter(contentImport, chapter, document)
+    for (const part of document.parts) {
+      chapterList.addLinksOfPart(item.path, part)
+      await yieldIfDue()
+    }
     contentsBuilder.resolveChapter(chapter, document)
     languageSampler.addChapter(chapter, document)
   }

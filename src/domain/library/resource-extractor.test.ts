@@ -137,3 +137,11 @@ test("imports a book whose cover is damaged, without a cover", async () => {
 
   expect(book).toMatchObject({ status: "ready", coverPath: null })
 })
+
+test("makes a stylesheet's root-absolute URL relative", async () => {
+  const files = { "OEBPS/style.css": 'p { background: url("/images/a.png") }', "images/a.png": PNG_BYTES }
+
+  const { readResource } = await importResources({ chapters: [STYLED_CHAPTER], files })
+
+  expect(String(await readResource("OEBPS/style.css"))).toBe('p { background: url("../images/a.png") }')
+})

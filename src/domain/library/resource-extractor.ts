@@ -2,6 +2,7 @@ import type { ArchiveEntry } from "@/epub/archive/archive"
 import { assertWithinLimit } from "@/epub/archive/limits"
 import { resolveHref } from "@/epub/archive/paths"
 import { ignoreCorruptEntry, readStylesheetText, streamEntryBlocks } from "@/epub/archive/read-entry"
+import { confineStyleUrls } from "@/epub/content/confine-urls"
 import { toggleObfuscation } from "@/epub/package/encryption"
 import { getResourceKind } from "@/epub/package/package-document"
 import type { Publication } from "@/epub/package/publication"
@@ -58,7 +59,7 @@ export class ResourceExtractor {
   private async writeResource(entry: ArchiveEntry, path: string): Promise<string> {
     const outputPath = `${this.outputDirectory}/${path}`
     if (this.stylesheetPaths.has(entry.path) || /\.css$/i.test(entry.path)) {
-      const css = await readStylesheetText(entry, this.yieldIfDue)
+      const css = confineStyleUrls(path, await readStylesheetText(entry, this.yieldIfDue))
       await this.fileStorage.writeFile(outputPath, css)
       await this.extractReferences(path, listStyleReferences(css))
       return outputPath

@@ -32,7 +32,7 @@ const ELEMENT_NAMES: Record<ForeignNamespace, Map<string, string>> = {
 const TEXT_ONLY_NAMES = createNameSet("annotation desc mi mn mo ms mtext title")
 const CASE_SENSITIVE_ATTRIBUTES = indexByLowercase("preserveAspectRatio viewBox")
 const ATTRIBUTE_NAME_PATTERN =
-  /^(?!on|xmlns|src$|altimg|data-segment$)(?:[a-z][a-z\d-]*|xml:space|xlink:title|epub:type)$/i
+  /^(?!on|xmlns|src$|alt$|altimg|data-segment$)(?:[a-z][a-z\d-]*|xml:space|xlink:title|epub:type)$/i
 
 function normalizeForeignAttributes(namespace: ForeignNamespace, elementName: string, source: Attributes): Attributes {
   const attributes: Attributes = {}

@@ -17,6 +17,12 @@ describe("syntax", () => {
     ["renames the EPUB attribute prefix", '<p ops:type="z">a</p>', '<p epub:type="z">a</p>'],
     ["keeps the first of duplicate ids", '<p id="a">b</p><p id="a">c</p>', '<p id="a">b</p><p>c</p>'],
     [
+      "keeps only the text of a ruby parenthesis",
+      "<p><ruby>a<rp><span>(</span></rp><rt>b</rt><rp>)</rp></ruby></p>",
+      "<p><ruby>a<rp>(</rp><rt>b</rt><rp>)</rp></ruby></p>",
+    ],
+    ["removes alt from an SVG element", '<svg><g alt="a"/></svg>', `${SVG_TAG}><g></g></svg>`],
+    [
       "keeps the case of SVG names",
       '<svg viewBox="0 0 1 1"><clipPath/></svg>',
       `${SVG_TAG} viewBox="0 0 1 1"><clipPath></clipPath></svg>`,

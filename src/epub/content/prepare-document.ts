@@ -20,9 +20,9 @@ const PARSER_OPTIONS = {
   decodeEntities: false,
 }
 
-async function parseDocument(source: string, yieldIfDue: YieldIfDue): Promise<TreeBuilder> {
+async function parseDocument(source: string, path: string, yieldIfDue: YieldIfDue): Promise<TreeBuilder> {
   const { markup, entities } = extractInternalSubset(source.replace(/^\uFEFF/, ""))
-  const builder = new TreeBuilder(entities)
+  const builder = new TreeBuilder(entities, path)
   const parser = new Parser(builder, PARSER_OPTIONS)
   for (let offset = 0; offset < markup.length; offset += PARSER_CHUNK_LENGTH) {
     parser.write(markup.slice(offset, offset + PARSER_CHUNK_LENGTH))
@@ -39,9 +39,9 @@ function getTitleText(element: ContentElement | undefined): string | null {
 /** Normalizes a content document, extracts its segments and splits it into parts. Throws EpubError for its depth. */
 export async function prepareDocument(
   source: string,
-  { yieldIfDue }: { yieldIfDue: YieldIfDue },
+  { path, yieldIfDue }: { path: string; yieldIfDue: YieldIfDue },
 ): Promise<PreparedDocument> {
-  const tree = await parseDocument(source, yieldIfDue)
+  const tree = await parseDocument(source, path, yieldIfDue)
   const body = await segmentBody(tree.body, tree.body.attributes.lang ?? tree.rootAttributes.lang, yieldIfDue)
   return {
     title: getTitleText(body.firstHeading) ?? getTitleText(tree.metadata.find(({ name }) => name === "title")),

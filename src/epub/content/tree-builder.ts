@@ -2,6 +2,7 @@ import type { Handler } from "htmlparser2"
 import { EpubError } from "../epub-error"
 import { AttributeReferences } from "./attribute-references"
 import { normalizeAttributes } from "./attributes"
+import { confineAttributeUrls } from "./confine-urls"
 import { repairContentModel, selectSwitchBranch } from "./content-model"
 import { type Attributes, type ContentElement, createAnchor, createBlock, isWhitespace } from "./content-tree"
 import { REMOVED_NAMES, VOID_NAMES } from "./element-names"
@@ -36,7 +37,10 @@ export class TreeBuilder implements Partial<Handler> {
   private pendingText = ""
   private isInCdata = false
 
-  constructor(private readonly entities: DeclaredEntities) {}
+  constructor(
+    private readonly entities: DeclaredEntities,
+    readonly documentPath: string,
+  ) {}
 
   onopentag(qualifiedName: string, attributes: Attributes, isImplied: boolean): void {
     if (this.outerScopes.length >= MAX_ELEMENT_DEPTH) {
@@ -52,6 +56,7 @@ export class TreeBuilder implements Partial<Handler> {
       return
     }
     decodeAttributes(attributes, this.entities)
+    confineAttributeUrls(this.documentPath, attributes)
     this.openElement(qualifiedName.slice(qualifiedName.indexOf(":") + 1), attributes, parent)
   }
 
@@ -91,6 +96,9 @@ export class TreeBuilder implements Partial<Handler> {
       this.enterScope(name === "style" || name === "title" ? element : parent)
     } else if (REMOVED_NAMES.has(name)) {
       this.enterScope(null)
+    } else if (parent.name === "rp") {
+      // It may hold only text, and Kobo's converter wraps all text in spans.
+      this.enterScope(parent)
     } else if (namespace !== null) {
       const element = createForeignElement(namespace, name, attributes, parent)
       if (element) this.appendElement(parent, element)

@@ -1,6 +1,7 @@
 export const XHTML_MEDIA_TYPE = "application/xhtml+xml"
 export const NCX_MEDIA_TYPE = "application/x-dtbncx+xml"
 export const CSS_MEDIA_TYPE = "text/css"
+export const SVG_MEDIA_TYPE = "image/svg+xml"
 
 const MEDIA_TYPES_BY_EXTENSION = new Map(
   Object.entries({
@@ -9,7 +10,7 @@ const MEDIA_TYPES_BY_EXTENSION = new Map(
     jpeg: "image/jpeg",
     jpg: "image/jpeg",
     png: "image/png",
-    svg: "image/svg+xml",
+    svg: SVG_MEDIA_TYPE,
     webp: "image/webp",
     otf: "font/otf",
     ttf: "font/ttf",

@@ -152,9 +152,9 @@ test("wraps a bitmap in the spine in a document", async () => {
   expect(epub.findAll("OEBPS/map.png.xhtml", "img")[0].attributes.src).toBe("map.png")
 })
 
-test("adds a linked document from outside the spine as a normalized, non-linear item", async () => {
+test("adds a document that only the guide links to as a normalized, non-linear item", async () => {
   const epub = await exportTestEpub({
-    chapters: [`${BODY}<p><a href="notes.html">Notes</a></p>`],
+    guide: '<reference type="notes" title="Notes" href="notes.html"/>',
     resources: [{ path: "notes.html", mediaType: "text/html", content: "<p>Une note<br>&eacute;crite" }],
   })
 

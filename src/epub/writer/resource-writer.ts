@@ -1,10 +1,11 @@
 import type { ArchiveEntry } from "../archive/archive"
 import { ignoreCorruptEntry, readEntryBytes, readEntryHeader, readStylesheetText } from "../archive/read-entry"
 import { createIdpfObfuscation, IDPF_ALGORITHM, toggleObfuscation } from "../package/encryption"
-import { CSS_MEDIA_TYPE, detectImageType, getMediaType } from "./media-types"
+import { CSS_MEDIA_TYPE, detectImageType, getMediaType, SVG_MEDIA_TYPE } from "./media-types"
 import { createRelativeHref, getOutputPath } from "./output-paths"
 import type { OutputItem } from "./package-writer"
 import { rewriteStylesheet } from "./stylesheet"
+import { writeSvg } from "./svg-writer"
 import type { WriterContext } from "./writer-types"
 import { serializeElement, XML_DECLARATION } from "./xml-writer"
 
@@ -37,10 +38,12 @@ async function writeResource(context: WriterContext, entry: ArchiveEntry, mediaT
     const repairUrl = (url: string): string | null => references.repairResourceUrl(entry.path, url)
     const css = (await readStylesheetText(entry, yieldIfDue).catch(ignoreCorruptEntry)) ?? ""
     await output.addEntry(outputPath, rewriteStylesheet(css, { mirroredStartSide, repairUrl }))
+  } else if (mediaType === SVG_MEDIA_TYPE) {
+    await writeSvg(context, entry)
   } else {
     await output.copyEntry(outputPath, entry)
   }
-  const isBitmap = mediaType.startsWith("image/") && mediaType !== "image/svg+xml"
+  const isBitmap = mediaType.startsWith("image/") && mediaType !== SVG_MEDIA_TYPE
   return (isBitmap ? detectImageType(await readEntryHeader(entry)) : undefined) ?? mediaType
 }
 

@@ -8,19 +8,27 @@ import type { Edition, OutputDocument } from "./writer-types"
 
 const UNTRANSLATED = { state: "pending", translatedText: null, editedText: null }
 
-/** Normalizes the XHTML documents outside the spine, which import does not read. They stay untranslated. */
+/** Normalizes the XHTML documents that import did not read, since no chapter links to them. They stay untranslated. */
 export async function prepareUnlistedDocuments(
   { packageDocument: { manifest, spine, navItem } }: Publication,
+  chapters: OutputDocument[],
   edition: Edition,
   yieldIfDue: YieldIfDue,
 ): Promise<OutputDocument[]> {
-  const seenPaths = new Set([navItem?.path, ...spine.map(({ item }) => item?.path)])
+  const seenPaths = new Set([
+    navItem?.path,
+    ...spine.map(({ item }) => item?.path),
+    ...chapters.map(({ path }) => path),
+  ])
   const documents: OutputDocument[] = []
   for (const { path, mediaType, entry } of manifest) {
     if (!entry || seenPaths.has(path) || !(/\.x?html?$/i.test(path) || mediaType.includes("html"))) continue
     seenPaths.add(path)
     try {
-      const { title, shell, parts } = await prepareDocument(await readEntryText(entry, yieldIfDue), { yieldIfDue })
+      const { title, shell, parts } = await prepareDocument(await readEntryText(entry, yieldIfDue), {
+        path,
+        yieldIfDue,
+      })
       documents.push({
         path,
         title,

@@ -8,13 +8,14 @@ import { ArchiveWriter } from "./archive-writer"
 import { encodeDocument, getRootAttributes } from "./document-writer"
 import { ExportProgress } from "./export-progress"
 import { MarkupRepairer } from "./markup-repair"
-import { NCX_MEDIA_TYPE, XHTML_MEDIA_TYPE } from "./media-types"
+import { NCX_MEDIA_TYPE, SVG_MEDIA_TYPE, XHTML_MEDIA_TYPE } from "./media-types"
 import { buildNavigationLinks } from "./navigation-links"
 import { serializeNavigationDocument, serializeNcx } from "./navigation-writer"
 import { findUnusedPath, getOutputPath } from "./output-paths"
 import { type OutputItem, type OutputSpineItem, serializeContainer, serializePackageDocument } from "./package-writer"
 import { type LinkableDocument, ReferenceResolver } from "./reference-resolver"
 import { writeResources } from "./resource-writer"
+import { writeSvg } from "./svg-writer"
 import { prepareUnlistedDocuments } from "./unlisted-documents"
 import type { Edition, OutputDocument, WriterContext } from "./writer-types"
 
@@ -57,8 +58,8 @@ async function writeDocument(context: WriterContext, document: OutputDocument): 
   const entry = publication.archive.findEntry(path)
   const onProgress = progress.startEntry(entry)
   if (entry && getResourceKind(path) === "svg") {
-    await output.copyEntry(getOutputPath(path), entry)
-    return { path, mediaType: "image/svg+xml", properties: [] }
+    await writeSvg(context, entry)
+    return { path, mediaType: SVG_MEDIA_TYPE, properties: [] }
   }
   const repairer = new MarkupRepairer(path, references, mirroredStartSide)
   const content = await encodeDocument(document, edition, repairer, yieldIfDue)
@@ -105,7 +106,7 @@ function buildSpine(context: WriterContext, chapters: OutputDocument[], unlisted
 export async function writePublication(publication: Publication, options: WriteOptions): Promise<void> {
   const { edition, chapters, writeChunk, onProgress, yieldIfDue } = options
   const { archive, packageDocument } = publication
-  const unlisted = await prepareUnlistedDocuments(publication, edition, yieldIfDue)
+  const unlisted = await prepareUnlistedDocuments(publication, chapters, edition, yieldIfDue)
   const documents = [...chapters, ...unlisted]
   const output = new ArchiveWriter(writeChunk, yieldIfDue)
   const context: WriterContext = {
