@@ -1,4 +1,5 @@
 import { createEmitter, type Unsubscribe } from "@/services/subscription"
+import { waitForDelay } from "@/services/timers"
 
 /** A fake whose whole behaviour is one JSON-serializable object, so that a caller can persist and restore it. */
 export class ConfigurableFake<Settings extends object> {
@@ -22,5 +23,5 @@ export class ConfigurableFake<Settings extends object> {
 
 /** Uses no timer for 0, so that the default settings also work under fake timers. */
 export async function simulateDelay(delayMs: number): Promise<void> {
-  if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs))
+  if (delayMs > 0) await waitForDelay(delayMs)
 }

@@ -3,6 +3,7 @@ import { deleteBook } from "@/domain/library/delete-book"
 import { importBook } from "@/domain/library/import-book"
 import type { Runtime } from "@/domain/runtime"
 import { pauseTranslation, startTranslation } from "@/domain/translation/translation-commands"
+import { waitForDelay } from "@/services/timers"
 import { translationEngine } from "../dev-fakes"
 import type { FakeEngineSettings } from "../fakes/fake-translation-engine"
 import type { SampleId } from "../samples/sample-types"
@@ -33,7 +34,7 @@ export async function translateBook(runtime: Runtime, bookId: string): Promise<v
 
 async function waitForNextBatch(): Promise<void> {
   const lastBatch = translationEngine.receivedBatches.at(-1)
-  while (translationEngine.receivedBatches.at(-1) === lastBatch) await new Promise((resolve) => setTimeout(resolve, 20))
+  while (translationEngine.receivedBatches.at(-1) === lastBatch) await waitForDelay(20)
 }
 
 export async function deleteAllBooks(runtime: Runtime): Promise<void> {

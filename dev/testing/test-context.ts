@@ -12,6 +12,7 @@ import { createDatabase } from "@/services/database"
 import type { DiagnosticEvent } from "@/services/diagnostics"
 import type { Services } from "@/services/services"
 import type { Unsubscribe } from "@/services/subscription"
+import { waitForDelay } from "@/services/timers"
 import { FakeAppState } from "../fakes/fake-app-state"
 import { FakeBilling } from "../fakes/fake-billing"
 import { FakeDiagnostics } from "../fakes/fake-diagnostics"
@@ -118,6 +119,6 @@ export async function setPro(context: TestContext, isPro: boolean): Promise<void
 
 /** Waits for the opt-out check that precedes each event. */
 export async function listRecordedEvents(context: TestContext): Promise<DiagnosticEvent[]> {
-  await new Promise((resolve) => setTimeout(resolve, 0))
+  await waitForDelay(0)
   return context.services.diagnostics.events
 }

@@ -1,6 +1,6 @@
 import { migrateDatabase } from "@/db/migrate-database"
 import type { Services } from "@/services/services"
-import { createEmitter, type Unsubscribe } from "@/services/subscription"
+import { createEmitter, type Unsubscribe, unsubscribeAll } from "@/services/subscription"
 import { reportCrash } from "./diagnostics/crash-report"
 import { applyOptOut } from "./diagnostics/opt-out"
 import type { DomainContext } from "./domain-context"
@@ -31,5 +31,5 @@ export async function startRuntime(runtime: Runtime): Promise<Unsubscribe> {
     watchEntitlement(runtime),
     runtime.translationQueue.start(),
   ]
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+  return () => unsubscribeAll(subscriptions)
 }

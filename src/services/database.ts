@@ -1,3 +1,5 @@
+import { createSerialQueue } from "./serial-queue"
+
 export type SqlParameters = readonly (string | number | null)[]
 
 export interface SqlConnection {
@@ -14,13 +16,7 @@ export interface Database extends SqlConnection {
 
 /** Serializes access to `connection`, so that a transaction never captures another caller's statement. */
 export function createDatabase(connection: SqlConnection): Database {
-  let lastOperation: Promise<unknown> = Promise.resolve()
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation)
-    lastOperation = result.catch(() => undefined)
-    return result
-  }
+  const enqueueOperation = createSerialQueue()
 
   return {
     executeScript: (sql) => enqueueOperation(() => connection.executeScript(sql)),

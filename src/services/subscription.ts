@@ -17,3 +17,7 @@ export function createEmitter<Event>(): Emitter<Event> {
     },
   }
 }
+
+export function unsubscribeAll(subscriptions: Unsubscribe[]): void {
+  for (const unsubscribe of subscriptions) unsubscribe()
+}

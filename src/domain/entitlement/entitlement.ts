@@ -1,8 +1,8 @@
 import { type Entitlement, readEntitlement, saveEntitlement } from "@/db/entitlement-repository"
 import type { Product, PurchaseOutcome, RestoreOutcome } from "@/services/billing"
-import type { Unsubscribe } from "@/services/subscription"
+import { type Unsubscribe, unsubscribeAll } from "@/services/subscription"
+import { applyTimeout, resolveWithin } from "@/services/timers"
 import type { DomainContext } from "../domain-context"
-import { resolveWithin } from "../timeout"
 
 export const PRODUCT_TIMEOUT_MS = 15_000
 /** Includes the user's time in the store's sheet. A transaction that succeeds later still unlocks Pro. */
@@ -45,14 +45,12 @@ export function watchEntitlement(context: EntitlementContext & Pick<DomainContex
     context.appState.onForegroundChange((isForeground) => isForeground && checkEntitlement()),
   ]
   checkEntitlement()
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+  return () => unsubscribeAll(subscriptions)
 }
 
 /** Rejects when the store is unreachable or slow. */
-export async function loadProduct({ billing }: Pick<DomainContext, "billing">): Promise<Product> {
-  const product = await resolveWithin(billing.getProduct(), PRODUCT_TIMEOUT_MS, null)
-  if (!product) throw new Error(`getProduct exceeded PRODUCT_TIMEOUT_MS ${PRODUCT_TIMEOUT_MS}`)
-  return product
+export function loadProduct({ billing }: Pick<DomainContext, "billing">): Promise<Product> {
+  return applyTimeout(billing.getProduct(), PRODUCT_TIMEOUT_MS)
 }
 
 export function buyPro(

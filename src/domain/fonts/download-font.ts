@@ -1,4 +1,5 @@
 import { saveDownloadedFont } from "@/db/font-repository"
+import { waitForDelay } from "@/services/timers"
 import type { DomainContext } from "../domain-context"
 import { getEntitlement } from "../entitlement/entitlement"
 import { canUseFont, ProRequiredError } from "../entitlement/pro-rules"
@@ -100,7 +101,7 @@ export async function downloadFont(
       }
       const delayMs = retryDelaysMs.shift()
       if (delayMs === undefined) throw new FontDownloadError("download_failed", { cause })
-      await new Promise((resolve) => setTimeout(resolve, delayMs))
+      await waitForDelay(delayMs)
     }
   }
   return "cancelled"

@@ -1,4 +1,5 @@
 import { createFrenchBook, createLocation } from "@dev/testing/reading-tool-fixtures"
+import { waitForDelay } from "@/services/timers"
 import { ReadAloudPlayer } from "./read-aloud-player"
 import { MissingVoiceError } from "./voices"
 
@@ -30,7 +31,7 @@ async function startPlayer(location) {
   return { ...fixture, playback }
 }
 
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0))
+const flushPromises = () => waitForDelay(0)
 
 test("speaks the translation sentence by sentence, through to the end of the book", async () => {
   const { player, listSpokenTexts } = await createPlayer()

@@ -2,7 +2,7 @@ import type { BookLocation } from "@/db/reading-repository"
 import type { DomainContext } from "@/domain/domain-context"
 import { type PlayerOptions, ReadAloudPlayer } from "@/domain/read-aloud/read-aloud-player"
 import type { Utterance } from "@/domain/read-aloud/utterances"
-import type { Unsubscribe } from "@/services/subscription"
+import { type Unsubscribe, unsubscribeAll } from "@/services/subscription"
 import { usePreferences } from "@/store/preference-store"
 import type { ReaderSession } from "../reader/session/reader-session"
 import { areControlsVisible, type ReaderState } from "../reader/session/reader-store"
@@ -44,7 +44,7 @@ export class ReadAloudController {
       this.context.appState.onForegroundChange((isForeground) => !isForeground && this.player.pause()),
     ]
     return () => {
-      for (const unsubscribe of subscriptions) unsubscribe()
+      unsubscribeAll(subscriptions)
       this.player.stop()
     }
   }

@@ -6,6 +6,7 @@ import { getStorageErrorCode } from "@/domain/storage-errors"
 import { i18n } from "@/i18n/i18n"
 import { resolveInterfaceLanguage } from "@/i18n/resources"
 import type { Services } from "@/services/services"
+import { unsubscribeAll } from "@/services/subscription"
 import { createIsProQuery } from "@/store/entitlement-queries"
 import { usePreferences } from "@/store/preference-store"
 import { synchronizeQueries } from "@/store/synchronize-queries"
@@ -51,7 +52,7 @@ export async function startApplication(services: Services): Promise<Application>
   await queryClient.prefetchQuery(createIsProQuery(runtime))
 
   function stopApplication(): void {
-    for (const unsubscribe of subscriptions) unsubscribe()
+    unsubscribeAll(subscriptions)
     queryClient.clear()
   }
 

@@ -1,4 +1,5 @@
 import type { Billing, StoreEntitlement } from "../billing"
+import { applyTimeout } from "../timers"
 import { hasNativeErrorCode } from "./native-error"
 
 interface StorePurchase {
@@ -33,16 +34,6 @@ const PRO_PRODUCT_ID = "twinleaf_pro"
 /** Applies to calls that show no system dialog. */
 export const STORE_TIMEOUT_MS = 20_000
 
-function applyStoreTimeout<Result>(call: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`The store did not answer within ${STORE_TIMEOUT_MS} ms`)),
-      STORE_TIMEOUT_MS,
-    )
-    void call.then(resolve, reject).finally(() => clearTimeout(timer))
-  })
-}
-
 function getEntitlement({ purchases, isAuthoritative }: PurchaseQuery): StoreEntitlement {
   const ownedPurchase = purchases.find(({ state }) => state === "purchased")
   if (ownedPurchase) return { state: "owned", transactionId: ownedPurchase.transactionId }
@@ -68,7 +59,7 @@ export function createBillingAdapter(nativeModule: StoreBillingModule, playLicen
   }
 
   async function queryPurchases(): Promise<PurchaseQuery> {
-    const query = await applyStoreTimeout(nativeModule.queryPurchases(PRO_PRODUCT_ID))
+    const query = await applyTimeout(nativeModule.queryPurchases(PRO_PRODUCT_ID), STORE_TIMEOUT_MS)
     acknowledgePurchases(query.purchases)
     return query
   }
@@ -86,7 +77,7 @@ export function createBillingAdapter(nativeModule: StoreBillingModule, playLicen
 
   return {
     async getProduct() {
-      return { localizedPrice: await applyStoreTimeout(nativeModule.getLocalizedPrice(PRO_PRODUCT_ID)) }
+      return { localizedPrice: await applyTimeout(nativeModule.getLocalizedPrice(PRO_PRODUCT_ID), STORE_TIMEOUT_MS) }
     },
 
     async buyProduct() {

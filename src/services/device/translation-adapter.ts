@@ -1,4 +1,6 @@
 import type { AppState } from "../app-state"
+import { createSerialQueue } from "../serial-queue"
+import { waitForDelay } from "../timers"
 import {
   EngineError,
   type LanguageIdentification,
@@ -32,7 +34,7 @@ export class TranslationAdapter implements TranslationEngine {
   readonly languageDownloadSizeBytes: number | null
   private readonly poller
   private engineTags: string[] = []
-  private lastBatch: Promise<unknown> = Promise.resolve()
+  private readonly enqueueBatch = createSerialQueue()
 
   constructor(
     private readonly nativeModule: BookTranslationModule,
@@ -71,11 +73,7 @@ export class TranslationAdapter implements TranslationEngine {
   }
 
   translateBatch(texts: string[], sourceLang: string, targetLang: string): Promise<string[]> {
-    const batch = this.lastBatch.then(async () =>
-      this.translateWithRetry(texts, await this.requirePair(sourceLang, targetLang)),
-    )
-    this.lastBatch = batch.catch(() => undefined)
-    return batch
+    return this.enqueueBatch(async () => this.translateWithRetry(texts, await this.requirePair(sourceLang, targetLang)))
   }
 
   identifyLanguage(text: string): Promise<LanguageIdentification> {
@@ -119,7 +117,7 @@ export class TranslationAdapter implements TranslationEngine {
       return await this.translateOnce(texts, pair)
     } catch (error) {
       if (!(error instanceof EngineError && error.code === "engine_failure")) throw error
-      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS))
+      await waitForDelay(RETRY_DELAY_MS)
       return this.translateOnce(texts, pair)
     }
   }

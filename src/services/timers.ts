@@ -1,3 +1,7 @@
+export function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs))
+}
+
 /** Settles as `operation` does, or resolves with `fallback` after `timeoutMs`. The operation is not cancelled. */
 export async function resolveWithin<Result, Fallback>(
   operation: Promise<Result>,
@@ -13,4 +17,15 @@ export async function resolveWithin<Result, Fallback>(
   } finally {
     clearTimeout(timer)
   }
+}
+
+/** Like `resolveWithin`, but rejects after `timeoutMs`. */
+export async function applyTimeout<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
+  const outcome = await resolveWithin(
+    operation.then((result) => ({ result })),
+    timeoutMs,
+    null,
+  )
+  if (!outcome) throw new Error(`operation exceeded timeoutMs ${timeoutMs}`)
+  return outcome.result
 }
