@@ -9,6 +9,7 @@ import { Touchable } from "@/components/touchable"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
 import { changeBookLanguages, type LanguageChanges, wouldDiscardWork } from "@/domain/translation/book-languages"
+import { confirmAction } from "@/features/common/show-alert"
 import { useLanguageName } from "@/i18n/language-names"
 import { useRuntime } from "@/store/runtime-context"
 import { LanguagePicker } from "../language-picker/language-picker"
@@ -20,15 +21,13 @@ function useChangeLanguages(bookId: string): (changes: LanguageChanges) => void 
     async mutationFn(changes: LanguageChanges) {
       if (await wouldDiscardWork(runtime, bookId, changes)) {
         await waitForSheetDismissal()
-        const choice = await runtime.alerts.showAlert({
+        const isConfirmed = await confirmAction(runtime, {
           title: t("bookDetail.changeLanguage.title"),
           message: t(`bookDetail.changeLanguage.${changes.targetLang ? "targetMessage" : "sourceMessage"}`),
-          buttons: [
-            { id: "cancel", label: t("common.cancel"), style: "cancel" },
-            { id: "change", label: t("bookDetail.changeLanguage.confirm"), style: "destructive" },
-          ],
+          confirmLabel: t("bookDetail.changeLanguage.confirm"),
+          isDestructive: true,
         })
-        if (choice !== "change") return
+        if (!isConfirmed) return
       }
       await changeBookLanguages(runtime, bookId, changes)
     },

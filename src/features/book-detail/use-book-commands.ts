@@ -11,6 +11,7 @@ import {
   retryFailedSegments,
   startTranslation,
 } from "@/domain/translation/translation-commands"
+import { confirmAction } from "@/features/common/show-alert"
 import { useLanguageName } from "@/i18n/language-names"
 import { useFormatters } from "@/i18n/use-formatters"
 import { EngineError } from "@/services/translation-engine"
@@ -30,24 +31,21 @@ export function useBookCommands(book: Book): (action: BookAction) => void {
   const runtime = useRuntime()
   const openExport = useOpenExport()
   const { languageDownloadSizeBytes } = runtime.translationEngine
-  const cancelButton = { id: "cancel", label: t("common.cancel"), style: "cancel" } as const
 
   async function offerDownload(): Promise<void> {
     // Without a size, the system shows its own confirmation.
     if (languageDownloadSizeBytes === null) return requestLanguageDownload(runtime, book.id)
-    const choice = await runtime.alerts.showAlert({
+    const isConfirmed = await confirmAction(runtime, {
       title: t("bookDetail.download.title"),
       message: t("bookDetail.download.message", {
         source: getLanguageName(book.sourceLang),
         target: getLanguageName(book.targetLang),
         size: formatFileSize(languageDownloadSizeBytes),
       }),
-      buttons: [
-        { ...cancelButton, label: t("bookDetail.download.decline") },
-        { id: "download", label: t("bookDetail.download.confirm") },
-      ],
+      confirmLabel: t("bookDetail.download.confirm"),
+      cancelLabel: t("bookDetail.download.decline"),
     })
-    if (choice !== "download") return
+    if (!isConfirmed) return
     await requestLanguageDownload(runtime, book.id)
     markDownloadRequested(book)
   }
@@ -59,12 +57,13 @@ export function useBookCommands(book: Book): (action: BookAction) => void {
   }
 
   async function confirmRetranslation(): Promise<void> {
-    const choice = await runtime.alerts.showAlert({
+    const isConfirmed = await confirmAction(runtime, {
       title: t("bookDetail.retranslate.title"),
       message: t("bookDetail.retranslate.message"),
-      buttons: [cancelButton, { id: "retranslate", label: t("bookDetail.actions.retranslate"), style: "destructive" }],
+      confirmLabel: t("bookDetail.actions.retranslate"),
+      isDestructive: true,
     })
-    if (choice === "retranslate") await queueJob(retranslateBook)
+    if (isConfirmed) await queueJob(retranslateBook)
   }
 
   const jobCommands: Record<JobAction, () => Promise<void>> = {

@@ -7,6 +7,7 @@ import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import type { ExportRecord } from "@/db/export-repository"
 import { deleteExport } from "@/domain/export/export-records"
+import { confirmDeletion } from "@/features/common/show-alert"
 import { useLanguageName } from "@/i18n/language-names"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useIsPro } from "@/store/entitlement-queries"
@@ -23,16 +24,12 @@ function ExportRow({ record }: { record: ExportRecord }): ReactNode {
   const deletion = useMutation({ mutationFn: () => deleteExport(runtime, record) })
   const title = `${t(`common.mode.${record.mode}`)} · ${getLanguageName(record.targetLang)}`
 
-  async function confirmDeletion(): Promise<void> {
-    const choice = await runtime.alerts.showAlert({
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion(runtime, {
       title: t("export.history.deleteTitle"),
       message: t("export.history.deleteMessage"),
-      buttons: [
-        { id: "cancel", label: t("common.cancel"), style: "cancel" },
-        { id: "delete", label: t("common.delete"), style: "destructive" },
-      ],
     })
-    if (choice === "delete") deletion.mutate()
+    if (isConfirmed) deletion.mutate()
   }
 
   return (
@@ -51,7 +48,7 @@ function ExportRow({ record }: { record: ExportRecord }): ReactNode {
             icon="delete-outline"
             tone="muted"
             label={t("export.history.delete", { name: title })}
-            onPress={() => void confirmDeletion()}
+            onPress={() => void requestDeletion()}
           />
         </View>
       }

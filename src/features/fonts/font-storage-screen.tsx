@@ -12,6 +12,7 @@ import { LoadError } from "@/components/load-error"
 import { ScrollScreen } from "@/components/scroll-screen"
 import type { Font } from "@/domain/fonts/font-catalog"
 import { deleteFont } from "@/domain/fonts/font-storage"
+import { confirmDeletion } from "@/features/common/show-alert"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useRuntime } from "@/store/runtime-context"
 import { FontName } from "./font-preview"
@@ -25,15 +26,11 @@ function useDeleteFonts(): (fonts: Font[], title: string) => void {
   const { mutate } = useMutation({
     async mutationFn({ fonts, title }: { fonts: Font[]; title: string }) {
       const isInUse = fonts.some((font) => font.id === selectedFont?.id)
-      const answer = await runtime.alerts.showAlert({
+      const isConfirmed = await confirmDeletion(runtime, {
         title,
         message: isInUse ? t("fonts.storage.deleteInUseMessage") : t("fonts.storage.deleteMessage"),
-        buttons: [
-          { id: "cancel", label: t("common.cancel"), style: "cancel" },
-          { id: "delete", label: t("common.delete"), style: "destructive" },
-        ],
       })
-      if (answer !== "delete") return
+      if (!isConfirmed) return
       for (const font of fonts) await deleteFont(runtime, font.id)
     },
   })

@@ -5,6 +5,7 @@ import { showToast } from "@/components/toast"
 import type { Book } from "@/db/book-repository"
 import { listGlossaryTerms, type StoredGlossaryTerm } from "@/db/glossary-repository"
 import { countTermPassages, listOutdatedSegmentIds, retranslateTermPassages } from "@/domain/glossary/term-passages"
+import { confirmAction } from "@/features/common/show-alert"
 import { queryKeys } from "@/store/query-keys"
 import { useRuntime } from "@/store/runtime-context"
 
@@ -41,15 +42,13 @@ export function useRetranslationOffer(book: Book): (sourceTexts: string[]) => vo
       const { length: count } = await listOutdatedSegmentIds(runtime, book.id, sourceTexts)
       if (count === 0) return showToast(t("tools.glossary.updated"))
       await waitForSheetDismissal()
-      const answer = await runtime.alerts.showAlert({
+      const isConfirmed = await confirmAction(runtime, {
         title: t("tools.glossary.retranslateTitle", { count }),
         message: t("tools.glossary.retranslateMessage"),
-        buttons: [
-          { id: "later", label: t("tools.glossary.notNow"), style: "cancel" },
-          { id: "retranslate", label: t("tools.glossary.retranslate") },
-        ],
+        confirmLabel: t("tools.glossary.retranslate"),
+        cancelLabel: t("tools.glossary.notNow"),
       })
-      if (answer !== "retranslate") return
+      if (!isConfirmed) return
       await retranslateTermPassages(runtime, book.id, sourceTexts)
       showToast(t(book.status === "paused" ? "tools.glossary.retranslatePaused" : "tools.glossary.retranslating"))
     },

@@ -5,6 +5,7 @@ import { findDuplicateBook, hasLowStorage, REQUIRED_STORAGE_FACTOR } from "@/dom
 import { ImportError } from "@/domain/library/import-error"
 import type { Runtime } from "@/domain/runtime"
 import { resolveDefaultTargetLang } from "@/domain/translation/default-language"
+import { confirmAction, showMessage } from "@/features/common/show-alert"
 import type { AlertButton } from "@/services/alerts"
 import type { PickedDocument } from "@/services/document-picker"
 import { describeImportFailures, type ImportFailure } from "./import-messages"
@@ -47,15 +48,11 @@ async function confirmLowStorage(
 ): Promise<boolean> {
   if (!(await hasLowStorage(runtime, document))) return true
   const size = formatFileSize(document.sizeBytes * REQUIRED_STORAGE_FACTOR)
-  const choice = await runtime.alerts.showAlert({
+  return confirmAction(runtime, {
     title: t("library.import.lowStorage.title"),
     message: t("library.import.lowStorage.message", { name: document.name, size }),
-    buttons: [
-      { id: "cancel", label: t("common.cancel"), style: "cancel" },
-      { id: "import", label: t("library.import.lowStorage.confirm") },
-    ],
+    confirmLabel: t("library.import.lowStorage.confirm"),
   })
-  return choice === "import"
 }
 
 async function reportProblems({ runtime, t }: ImportFlow, books: Book[], failures: ImportFailure[]): Promise<void> {
@@ -66,9 +63,7 @@ async function reportProblems({ runtime, t }: ImportFlow, books: Book[], failure
       message: t("library.import.unreadableChapters.message", { title }),
     }))
   if (failures.length > 0) notices.push(describeImportFailures(t, failures))
-  for (const notice of notices) {
-    await runtime.alerts.showAlert({ ...notice, buttons: [{ id: "ok", label: t("common.ok") }] })
-  }
+  for (const notice of notices) await showMessage(runtime, notice)
 }
 
 /**

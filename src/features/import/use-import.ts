@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { playSuccessHaptic } from "@/components/haptics"
 import { showToast } from "@/components/toast"
 import type { Book } from "@/db/book-repository"
+import { showMessage } from "@/features/common/show-alert"
 import { useFormatters } from "@/i18n/use-formatters"
 import type { PickedDocument } from "@/services/document-picker"
 import { useRuntime } from "@/store/runtime-context"
@@ -49,10 +50,9 @@ export function useImport(): ImportCommands {
     mutationFn: (listDocuments: () => Promise<PickedDocument[]>) => listDocuments(),
     onSuccess: (documents) => enqueueDocuments(documents),
     onError: () =>
-      runtime.alerts.showAlert({
+      showMessage(runtime, {
         title: t("library.import.unreadableFile.title"),
         message: t("library.import.unreadableFile.message"),
-        buttons: [{ id: "ok", label: t("common.ok") }],
       }),
   })
 

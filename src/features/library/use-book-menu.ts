@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import type { Book } from "@/db/book-repository"
 import { isExportable } from "@/domain/export/export-records"
 import { deleteBook } from "@/domain/library/delete-book"
+import { confirmDeletion } from "@/features/common/show-alert"
 import type { MenuAction } from "@/services/menu"
 import { useRuntime } from "@/store/runtime-context"
 import { useOpenExport } from "../export/use-open-export"
@@ -21,17 +22,13 @@ export function useBookMenu({ onRename, onDelete }: BookMenuOptions): ListBookAc
   const { t } = useTranslation()
   const runtime = useRuntime()
   const openExport = useOpenExport()
-  const { mutate: confirmDeletion } = useMutation({
+  const { mutate: requestDeletion } = useMutation({
     async mutationFn(book: Book) {
-      const choice = await runtime.alerts.showAlert({
+      const isConfirmed = await confirmDeletion(runtime, {
         title: t("library.delete.title", { title: book.title }),
         message: t("library.delete.message"),
-        buttons: [
-          { id: "cancel", label: t("common.cancel"), style: "cancel" },
-          { id: "delete", label: t("common.delete"), style: "destructive" },
-        ],
       })
-      if (choice !== "delete") return
+      if (!isConfirmed) return
       onDelete?.()
       await deleteBook(runtime, book.id)
     },
@@ -46,6 +43,6 @@ export function useBookMenu({ onRename, onDelete }: BookMenuOptions): ListBookAc
       isDisabled: !isExportable(book),
       onSelect: () => openExport(book.id),
     },
-    { id: "delete", title: t("common.delete"), isDestructive: true, onSelect: () => confirmDeletion(book) },
+    { id: "delete", title: t("common.delete"), isDestructive: true, onSelect: () => requestDeletion(book) },
   ]
 }

@@ -8,6 +8,7 @@ import { Button } from "@/components/button"
 import { Sheet } from "@/components/sheet"
 import type { PassageLocation } from "@/db/passage-repository"
 import { loadPassage, type Passage, revertPassage } from "@/domain/passages/passage"
+import { confirmAction } from "@/features/common/show-alert"
 import { useLanguageName } from "@/i18n/language-names"
 import { useRuntime } from "@/store/runtime-context"
 import { useRequirePro } from "../paywall/use-require-pro"
@@ -74,15 +75,13 @@ function RevertButton({ location }: { location: PassageLocation }): ReactNode {
   const { id: bookId } = useReaderBook()
   const revert = useMutation({
     async mutationFn() {
-      const answer = await runtime.alerts.showAlert({
+      const isConfirmed = await confirmAction(runtime, {
         title: t("tools.passage.revertTitle"),
         message: t("tools.passage.revertMessage"),
-        buttons: [
-          { id: "cancel", label: t("common.cancel"), style: "cancel" },
-          { id: "revert", label: t("tools.passage.revert"), style: "destructive" },
-        ],
+        confirmLabel: t("tools.passage.revert"),
+        isDestructive: true,
       })
-      if (answer === "revert") await revertPassage(runtime, bookId, location)
+      if (isConfirmed) await revertPassage(runtime, bookId, location)
     },
     onError: suppressErrorToast,
   })

@@ -2,6 +2,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { shallow } from "zustand/shallow"
 import { waitForSheetDismissal } from "@/components/sheet-presentation"
+import { confirmAction } from "@/features/common/show-alert"
 import { useRuntime } from "@/store/runtime-context"
 
 interface SheetDraft<Draft> {
@@ -17,7 +18,7 @@ interface SheetDraft<Draft> {
  */
 export function useSheetDraft<Draft>(isOpen: boolean, initialDraft: Draft, onClose: () => void): SheetDraft<Draft> {
   const { t } = useTranslation()
-  const { alerts } = useRuntime()
+  const runtime = useRuntime()
   const [draft, setDraft] = useState(initialDraft)
   const [wasOpen, setWasOpen] = useState(isOpen)
   const [isConfirming, setIsConfirming] = useState(false)
@@ -30,14 +31,13 @@ export function useSheetDraft<Draft>(isOpen: boolean, initialDraft: Draft, onClo
   async function confirmDiscard(): Promise<void> {
     setIsConfirming(true)
     await waitForSheetDismissal()
-    const answer = await alerts.showAlert({
+    const isConfirmed = await confirmAction(runtime, {
       title: t("tools.discard.title"),
-      buttons: [
-        { id: "keep", label: t("tools.discard.keep"), style: "cancel" },
-        { id: "discard", label: t("tools.discard.confirm"), style: "destructive" },
-      ],
+      confirmLabel: t("tools.discard.confirm"),
+      cancelLabel: t("tools.discard.keep"),
+      isDestructive: true,
     })
-    if (answer === "discard") onClose()
+    if (isConfirmed) onClose()
     setIsConfirming(false)
   }
 

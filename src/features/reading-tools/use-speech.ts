@@ -2,12 +2,13 @@ import { useMutation } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import { Platform } from "react-native"
 import { MissingVoiceError, pronounceText } from "@/domain/read-aloud/voices"
+import { showMessage } from "@/features/common/show-alert"
 import { useLanguageName } from "@/i18n/language-names"
 import { useRuntime } from "@/store/runtime-context"
 
 export function useSpeechErrorAlert(): (error: unknown) => void {
   const { t } = useTranslation()
-  const { alerts } = useRuntime()
+  const runtime = useRuntime()
   const getLanguageName = useLanguageName()
 
   function describeError(error: unknown): { title: string; message: string } {
@@ -20,7 +21,7 @@ export function useSpeechErrorAlert(): (error: unknown) => void {
     }
   }
 
-  return (error) => void alerts.showAlert({ ...describeError(error), buttons: [{ id: "ok", label: t("common.ok") }] })
+  return (error) => void showMessage(runtime, describeError(error))
 }
 
 export function usePronounce(): (text: string, language: string) => void {

@@ -10,6 +10,7 @@ import { Touchable } from "@/components/touchable"
 import { deleteSavedWord, type SavedWord } from "@/db/word-repository"
 import { usePalette } from "@/design/palette-context"
 import { splitSentence } from "@/domain/search/excerpts"
+import { confirmDeletion } from "@/features/common/show-alert"
 import { useRuntime } from "@/store/runtime-context"
 import { BookText, ExcerptText } from "../reading-tools/book-text"
 import { usePronounce } from "../reading-tools/use-speech"
@@ -17,18 +18,14 @@ import { useRefreshSavedWords } from "./word-queries"
 
 function useDeleteWord(): (word: SavedWord) => void {
   const { t } = useTranslation()
-  const { alerts, database } = useRuntime()
+  const runtime = useRuntime()
   return useMutation({
     async mutationFn({ id, text }: SavedWord) {
-      const answer = await alerts.showAlert({
+      const isConfirmed = await confirmDeletion(runtime, {
         title: t("tools.words.deleteTitle"),
         message: text,
-        buttons: [
-          { id: "cancel", label: t("common.cancel"), style: "cancel" },
-          { id: "delete", label: t("common.delete"), style: "destructive" },
-        ],
       })
-      if (answer === "delete") await deleteSavedWord(database, id)
+      if (isConfirmed) await deleteSavedWord(runtime.database, id)
     },
     onSuccess: useRefreshSavedWords(),
   }).mutate
