@@ -19,3 +19,9 @@ export function useLanguageName(): (tag: string) => string {
   const names = languageNames[resolveInterfaceLanguage([i18n.language])]
   return (tag) => (tag === "und" ? t("common.unknownLanguage") : (findLanguageName(names, tag) ?? tag))
 }
+
+/** Returns a function that names a translation's direction, as in "French → English". */
+export function useLanguagePairName(): (pair: { sourceLang: string; targetLang: string }) => string {
+  const getLanguageName = useLanguageName()
+  return ({ sourceLang, targetLang }) => `${getLanguageName(sourceLang)} → ${getLanguageName(targetLang)}`
+}

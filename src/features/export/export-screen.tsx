@@ -11,10 +11,11 @@ import type { Book } from "@/db/book-repository"
 import { getEffectiveMode } from "@/domain/entitlement/pro-rules"
 import { isExportable } from "@/domain/export/export-records"
 import type { ReadingMode } from "@/epub/content/content-types"
+import { closeScreen } from "@/features/common/close-screen"
+import { EngineAttribution } from "@/features/common/engine-attribution"
 import { useBook } from "@/store/book-queries"
 import { useIsPro } from "@/store/entitlement-queries"
 import { useRequirePro } from "../paywall/use-require-pro"
-import { EngineAttribution } from "../settings/engine-attribution"
 import { NotFoundScreen } from "../shell/not-found-screen"
 import { ExportActions } from "./export-actions"
 import { ExportLayout } from "./export-layout"
@@ -63,7 +64,6 @@ export function ExportScreen(): ReactNode {
   const router = useRouter()
   const { bookId } = useLocalSearchParams<{ bookId: string }>()
   const { data: book, isError, refetch } = useBook(bookId)
-  const closeScreen = (): void => (router.canGoBack() ? router.back() : router.replace("/"))
 
   if (book === null) return <NotFoundScreen />
   return (

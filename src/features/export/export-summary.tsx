@@ -5,18 +5,17 @@ import { BookCover } from "@/components/book-cover"
 import type { Book } from "@/db/book-repository"
 import { getExportTitle } from "@/domain/export/export-title"
 import type { ReadingMode } from "@/epub/content/content-types"
-import { useLanguageName } from "@/i18n/language-names"
-import { useRuntime } from "@/store/runtime-context"
+import { useCoverUri } from "@/features/common/use-cover-uri"
+import { useLanguagePairName } from "@/i18n/language-names"
 
 export function ExportCover({ book, width }: { book: Book; width: number }): ReactNode {
-  const { fileStorage } = useRuntime()
-  const imageUri = book.coverPath && fileStorage.getUri(book.coverPath)
+  const imageUri = useCoverUri(book)
   return <BookCover title={book.title} author={book.author} imageUri={imageUri} width={width} hasShadow />
 }
 
 /** The book as another reading app will list it. */
 export function ExportSummary({ book, mode }: { book: Book; mode: ReadingMode }): ReactNode {
-  const getLanguageName = useLanguageName()
+  const getPairName = useLanguagePairName()
   return (
     <View className="flex-row items-center gap-4 px-1">
       <ExportCover book={book} width={56} />
@@ -25,7 +24,7 @@ export function ExportSummary({ book, mode }: { book: Book; mode: ReadingMode })
           {getExportTitle(book, mode)}
         </AppText>
         <AppText variant="small" tone="muted">
-          {getLanguageName(book.sourceLang)} → {getLanguageName(book.targetLang)}
+          {getPairName(book)}
         </AppText>
       </View>
     </View>

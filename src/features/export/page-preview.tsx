@@ -1,14 +1,14 @@
 import { LinearGradient } from "expo-linear-gradient"
 import type { ReactNode } from "react"
-import { Platform, Text, type TextStyle, View } from "react-native"
+import { Text, type TextStyle, View } from "react-native"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
 import { applyOpacity } from "@/design/palettes"
+import { SERIF_FONT_FAMILY } from "@/design/typography"
 import type { PreviewPassage } from "@/domain/export/export-preview"
 import type { ReadingMode } from "@/epub/content/content-types"
-import { getTextDirection } from "@/epub/language"
+import { getDirectionStyle } from "@/features/common/book-text"
 
-const SERIF_FONT_FAMILY = Platform.select({ ios: "Georgia", default: "serif" })
 /** Short enough for an original and its translation to fit the page together. */
 const BILINGUAL_LINE_COUNT = 3
 
@@ -25,14 +25,13 @@ export function PagePreview({ book, mode, passages, height }: PagePreviewProps):
   const isBilingual = mode === "bilingual"
 
   function renderText(text: string, language: string, style?: TextStyle): ReactNode {
-    const direction = getTextDirection(language)
     return (
       <Text
         allowFontScaling={false}
         numberOfLines={isBilingual ? BILINGUAL_LINE_COUNT : undefined}
         style={[
           { fontFamily: SERIF_FONT_FAMILY, fontSize: 11, lineHeight: 15, color: palette.text },
-          { writingDirection: direction, textAlign: direction === "rtl" ? "right" : "left" },
+          getDirectionStyle(language),
           style,
         ]}
       >

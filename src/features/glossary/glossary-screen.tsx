@@ -14,9 +14,9 @@ import { ScrollScreen } from "@/components/scroll-screen"
 import { SearchField } from "@/components/search-field"
 import type { Book } from "@/db/book-repository"
 import type { TermDraft } from "@/domain/glossary/glossary-terms"
-import { useLanguageName } from "@/i18n/language-names"
+import { matchesQuery } from "@/features/common/matches-query"
+import { useLanguagePairName } from "@/i18n/language-names"
 import { useBook } from "@/store/book-queries"
-import { matchesQuery } from "../library/matches-query"
 import { NotFoundScreen } from "../shell/not-found-screen"
 import { useGlossaryTerms } from "./glossary-queries"
 import { TermSheet } from "./term-sheet"
@@ -28,7 +28,7 @@ const MIN_SEARCHABLE_TERM_COUNT = 9
 
 function TermList({ book, onOpenTerm }: { book: Book; onOpenTerm: (term: TermDraft) => void }): ReactNode {
   const { t } = useTranslation()
-  const getLanguageName = useLanguageName()
+  const getPairName = useLanguagePairName()
   const { data: terms, isError, refetch } = useGlossaryTerms(book.id)
   const [query, setQuery] = useState("")
 
@@ -48,9 +48,7 @@ function TermList({ book, onOpenTerm }: { book: Book; onOpenTerm: (term: TermDra
         <AppText variant="heading" numberOfLines={2}>
           {book.title}
         </AppText>
-        <AppText tone="muted">
-          {getLanguageName(book.sourceLang)} → {getLanguageName(book.targetLang)}
-        </AppText>
+        <AppText tone="muted">{getPairName(book)}</AppText>
       </View>
       {(terms.length >= MIN_SEARCHABLE_TERM_COUNT || query !== "") && (
         <SearchField value={query} onChangeText={setQuery} placeholder={t("tools.search.title")} />

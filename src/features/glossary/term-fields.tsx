@@ -7,8 +7,8 @@ import { Touchable } from "@/components/touchable"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
 import { MAX_TERM_LENGTH, type TermErrorCode, type TermErrors } from "@/domain/glossary/glossary-terms"
+import { getDirectionStyle } from "@/features/common/book-text"
 import { useLanguageName } from "@/i18n/language-names"
-import { getDirectionStyle } from "../reading-tools/book-text"
 
 /** `targetText` survives a switch to "keep unchanged" and back. */
 export interface TermValues {

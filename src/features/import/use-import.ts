@@ -7,7 +7,7 @@ import { showMessage } from "@/features/common/show-alert"
 import { useFormatters } from "@/i18n/use-formatters"
 import type { PickedDocument } from "@/services/document-picker"
 import { useRuntime } from "@/store/runtime-context"
-import { openBook } from "../library/book-navigation"
+import { openBookScreen } from "../library/book-navigation"
 import { importDocuments } from "./import-documents"
 import { recordQueuedDocuments, recordSettledDocument } from "./import-progress"
 
@@ -40,7 +40,7 @@ export function useImport(): ImportCommands {
     onMutate: (documents) => recordQueuedDocuments(documents.length),
     mutationFn: (documents: PickedDocument[]) =>
       importDocuments(
-        { runtime, t, formatFileSize, onOpenBook: openBook, onDocumentSettled: recordSettledDocument },
+        { runtime, t, formatFileSize, onOpenBook: openBookScreen, onDocumentSettled: recordSettledDocument },
         documents,
       ),
     onSuccess: announceBooks,

@@ -1,4 +1,4 @@
-import { matchesQuery } from "../library/matches-query"
+import { matchesQuery } from "@/features/common/matches-query"
 
 export interface LanguageOption {
   tag: string

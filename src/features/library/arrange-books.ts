@@ -1,7 +1,7 @@
 import type { Book } from "@/db/book-repository"
 import type { Preferences } from "@/domain/preferences"
+import { matchesQuery } from "@/features/common/matches-query"
 import { canReadBook } from "./book-rules"
-import { matchesQuery } from "./matches-query"
 
 type CompareBooks = (first: Book, second: Book) => number
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native"
 import { AppText } from "@/components/app-text"
 import { COVER_ASPECT_RATIO } from "@/components/book-cover"
 import type { Book } from "@/db/book-repository"
-import { openBook } from "./book-navigation"
+import { openBookScreen } from "./book-navigation"
 import { BookPressable } from "./book-pressable"
 import { BookStatusLine } from "./book-status-line"
 import { LibraryCover } from "./library-cover"
@@ -29,7 +29,7 @@ export function BookCard({ book, width, listActions }: BookCardProps): ReactNode
       style={styles.card}
       pressedStyle={styles.pressed}
       overflowPosition={{ top: CELL_PADDING + width * COVER_ASPECT_RATIO + 20, right: -CELL_PADDING }}
-      onPress={() => openBook(book)}
+      onPress={() => openBookScreen(book)}
     >
       <LibraryCover book={book} width={width} />
       <AppText style={styles.title} weight="600" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>

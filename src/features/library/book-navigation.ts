@@ -12,7 +12,7 @@ export function openReader(bookId: string, spineIndex?: number): void {
   router.navigate(spineIndex === undefined ? `/book/${bookId}/read` : `/book/${bookId}/read?spineIndex=${spineIndex}`)
 }
 
-export function openBook(book: Book): void {
+export function openBookScreen(book: Book): void {
   if (book.status === "translated") openReader(book.id)
   else openBookDetail(book.id)
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import { AppText } from "@/components/app-text"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
-import { openBook } from "./book-navigation"
+import { openBookScreen } from "./book-navigation"
 import { BookPressable } from "./book-pressable"
 import { BookStatusLine } from "./book-status-line"
 import { LibraryCover } from "./library-cover"
@@ -23,7 +23,7 @@ export function BookRow({ book, listActions }: { book: Book; listActions: ListBo
       actions={listActions(book)}
       style={styles.row}
       overflowPosition={{ top: 2, right: -CELL_PADDING }}
-      onPress={() => openBook(book)}
+      onPress={() => openBookScreen(book)}
     >
       <LibraryCover book={book} width={ROW_COVER_WIDTH} />
       <View style={styles.text}>

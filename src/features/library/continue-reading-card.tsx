@@ -7,10 +7,11 @@ import { ProgressBar } from "@/components/progress-bar"
 import type { Book } from "@/db/book-repository"
 import { SHADOWS } from "@/design/layout"
 import { usePalette } from "@/design/palette-context"
+import { useCoverUri } from "@/features/common/use-cover-uri"
 import { openReader } from "./book-navigation"
 import { BookPressable } from "./book-pressable"
 import { LibraryCover } from "./library-cover"
-import { useBookDisplay, useCoverUri } from "./use-book-display"
+import { useBookDisplay } from "./use-book-display"
 import type { ListBookActions } from "./use-book-menu"
 
 interface ContinueReadingCardProps {

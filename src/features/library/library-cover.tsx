@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native"
 import { BookCover, COVER_ASPECT_RATIO, getCoverRadius } from "@/components/book-cover"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
-import { useCoverUri } from "./use-book-display"
+import { useCoverUri } from "@/features/common/use-cover-uri"
 
 interface LibraryCoverProps {
   book: Book

@@ -7,8 +7,8 @@ import { TextField } from "@/components/text-field"
 import type { Book } from "@/db/book-repository"
 import { renameBook } from "@/domain/library/rename-book"
 import { getStorageErrorCode } from "@/domain/storage-errors"
+import { useSheetDraft } from "@/features/common/use-sheet-draft"
 import { useRuntime } from "@/store/runtime-context"
-import { useSheetDraft } from "../reading-tools/use-sheet-draft"
 
 function RenameForm({ book, isOpen, onClose }: { book: Book; isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation()

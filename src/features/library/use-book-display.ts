@@ -2,7 +2,7 @@ import { useSyncExternalStore } from "react"
 import { useTranslation } from "react-i18next"
 import type { BadgeTone } from "@/components/badge"
 import type { Book, BookStatus } from "@/db/book-repository"
-import { useLanguageName } from "@/i18n/language-names"
+import { useLanguagePairName } from "@/i18n/language-names"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useRuntime } from "@/store/runtime-context"
 
@@ -26,11 +26,6 @@ export interface BookDisplay {
   accessibilityLabel: string
 }
 
-export function useCoverUri({ coverPath }: Book): string | null {
-  const { fileStorage } = useRuntime()
-  return coverPath === null ? null : fileStorage.getUri(coverPath)
-}
-
 /** Whether the book waits for another book's translation to finish. */
 export function useIsQueued({ id, status }: Book): boolean {
   const { events, translationQueue } = useRuntime()
@@ -43,12 +38,11 @@ export function useIsQueued({ id, status }: Book): boolean {
 export function useBookDisplay(book: Book): BookDisplay {
   const { t } = useTranslation()
   const { formatPercent } = useFormatters()
-  const getLanguageName = useLanguageName()
+  const getPairName = useLanguagePairName()
   const status = useIsQueued(book) ? "queued" : book.status
 
   const statusLabel = t(`library.status.${status}`, { percent: formatPercent(book.progress) })
-  const languagePair =
-    status === "importing" ? "" : `${getLanguageName(book.sourceLang)} → ${getLanguageName(book.targetLang)}`
+  const languagePair = status === "importing" ? "" : getPairName(book)
   const readPercent = book.readingProgress === null ? null : formatPercent(book.readingProgress)
   const readLabel = readPercent && t("library.readPercent", { percent: readPercent })
   return {

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Platform, StyleSheet, Text, View } from "react-native"
+import { StyleSheet, Text, View } from "react-native"
 import { usePalette } from "@/design/palette-context"
+import { SERIF_FONT_FAMILY } from "@/design/typography"
 
-const SERIF_FAMILY = Platform.select({ ios: "Georgia", default: "serif" })
 const TRANSLATION_OPACITY = 0.6
 
 const LIGHT_PAGE = { paper: "#FBF4E6", backPaper: "#FBF4E673", ink: "#0F0A07", accent: "#954D17" }
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     boxShadow: "0px 10px 24px rgba(30, 12, 0, 0.35)",
     transform: [{ rotate: "-2deg" }],
   },
-  runningHead: { fontFamily: SERIF_FAMILY, fontSize: 12, fontStyle: "italic", textAlign: "center" },
-  passage: { fontFamily: SERIF_FAMILY, fontSize: 16, lineHeight: 21 },
+  runningHead: { fontFamily: SERIF_FONT_FAMILY, fontSize: 12, fontStyle: "italic", textAlign: "center" },
+  passage: { fontFamily: SERIF_FONT_FAMILY, fontSize: 16, lineHeight: 21 },
 })

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from "expo-router"
+import { useLocalSearchParams } from "expo-router"
 import { StatusBar } from "expo-status-bar"
 import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,6 +8,7 @@ import { AppText } from "@/components/app-text"
 import { Button } from "@/components/button"
 import { IconButton } from "@/components/icon-button"
 import { usePalette } from "@/design/palette-context"
+import { closeScreen } from "@/features/common/close-screen"
 import { useIsPro } from "@/store/entitlement-queries"
 import { BenefitList } from "./benefit-list"
 import { BilingualSample } from "./bilingual-sample"
@@ -44,7 +45,6 @@ function Heading({ isPro }: { isPro: boolean }): ReactNode {
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation()
   const { feature } = useLocalSearchParams<{ feature?: string }>()
-  const router = useRouter()
   const palette = usePalette()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
@@ -55,11 +55,6 @@ export function PaywallScreen(): ReactNode {
   const isCompact = height < FULL_OFFER_MIN_HEIGHT
   // An iOS modal starts below the status bar, but the insets are those of the window.
   const topInset = Platform.OS === "ios" ? 0 : insets.top
-
-  function closePaywall(): void {
-    if (router.canGoBack()) router.back()
-    else router.replace("/")
-  }
 
   return (
     <View className="flex-1 flex-row" style={{ backgroundColor: palette.background }}>
@@ -81,14 +76,14 @@ export function PaywallScreen(): ReactNode {
           style={{ borderColor: palette.separator, paddingBottom: Math.max(insets.bottom, isPro ? 16 : 4) }}
         >
           <View className={COLUMN_CLASS_NAME}>
-            {isPro ? <Button label={t("paywall.success.continue")} onPress={closePaywall} /> : <CheckoutPanel />}
+            {isPro ? <Button label={t("paywall.success.continue")} onPress={closeScreen} /> : <CheckoutPanel />}
           </View>
         </View>
       </View>
       <IconButton
         icon="close"
         label={t("common.close")}
-        onPress={closePaywall}
+        onPress={closeScreen}
         style={{
           position: "absolute",
           top: topInset + 10,

@@ -2,11 +2,13 @@ import { type UseQueryResult, useMutation, useQuery } from "@tanstack/react-quer
 import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/button"
+import { LoadingIndicator } from "@/components/loading-indicator"
 import { type LookupResult, lookUpWord, type WordSelection } from "@/domain/words/word-lookup"
+import { suppressErrorToast } from "@/features/common/write-error"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useRuntime } from "@/store/runtime-context"
 import { useReaderBook, useReaderSheet } from "../reader/reader-context"
-import { LoadingIndicator, Notice, suppressErrorToast } from "./sheet-parts"
+import { MissingContentNotice } from "./missing-content-notice"
 
 /** Runs while the word sheet is open, and again when a language has been installed. */
 export function useLookup({ side, text }: WordSelection): UseQueryResult<LookupResult> {
@@ -39,13 +41,16 @@ function DownloadNotice({ sourceLang, targetLang }: LanguagePair): ReactNode {
   })
   const failureMessage = isError ? t("common.error.storage_failure") : null
   return (
-    <Notice icon="download" message={failureMessage ?? t(isSuccess ? "tools.word.waiting" : "tools.word.downloadable")}>
+    <MissingContentNotice
+      icon="download"
+      message={failureMessage ?? t(isSuccess ? "tools.word.waiting" : "tools.word.downloadable")}
+    >
       <Button
         variant="tonal"
         label={sizeBytes ? t("tools.word.downloadSize", { size: formatFileSize(sizeBytes) }) : t("tools.word.download")}
         onPress={() => mutate()}
       />
-    </Notice>
+    </MissingContentNotice>
   )
 }
 
@@ -55,11 +60,11 @@ export function LookupStatus({ lookup, ...pair }: LanguagePair & { lookup: UseQu
   if (lookup.isPending || lookup.isFetching) return <LoadingIndicator />
   if (lookup.isError) {
     return (
-      <Notice icon="error-outline" message={t("tools.word.failed")}>
+      <MissingContentNotice icon="error-outline" message={t("tools.word.failed")}>
         <Button variant="tonal" label={t("common.retry")} onPress={() => void lookup.refetch()} />
-      </Notice>
+      </MissingContentNotice>
     )
   }
   if (lookup.data.status === "downloadable") return <DownloadNotice {...pair} />
-  return <Notice icon="block" message={t("tools.word.unsupported")} />
+  return <MissingContentNotice icon="block" message={t("tools.word.unsupported")} />
 }

@@ -9,11 +9,11 @@ import { Sheet } from "@/components/sheet"
 import { TextField } from "@/components/text-field"
 import type { PassageLocation } from "@/db/passage-repository"
 import { editPassage, type Passage } from "@/domain/passages/passage"
+import { BookText, getDirectionStyle } from "@/features/common/book-text"
+import { useSheetDraft } from "@/features/common/use-sheet-draft"
+import { suppressErrorToast, WriteError } from "@/features/common/write-error"
 import { useRuntime } from "@/store/runtime-context"
 import { useReaderBook } from "../reader/reader-context"
-import { BookText, getDirectionStyle } from "./book-text"
-import { suppressErrorToast, WriteError } from "./sheet-parts"
-import { useSheetDraft } from "./use-sheet-draft"
 
 /** The field scrolls its own text, and ends above the keyboard, so the caret stays visible. */
 const FIELD_HEIGHT_RATIO = 0.3

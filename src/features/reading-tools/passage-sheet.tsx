@@ -5,18 +5,20 @@ import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Badge } from "@/components/badge"
 import { Button } from "@/components/button"
+import { LoadingIndicator } from "@/components/loading-indicator"
 import { Sheet } from "@/components/sheet"
 import type { PassageLocation } from "@/db/passage-repository"
 import { loadPassage, type Passage, revertPassage } from "@/domain/passages/passage"
+import { BookText } from "@/features/common/book-text"
+import { EngineAttribution } from "@/features/common/engine-attribution"
 import { confirmAction } from "@/features/common/show-alert"
+import { suppressErrorToast, WriteError } from "@/features/common/write-error"
 import { useLanguageName } from "@/i18n/language-names"
 import { useRuntime } from "@/store/runtime-context"
 import { useRequirePro } from "../paywall/use-require-pro"
 import { useReaderBook, useReaderSheet } from "../reader/reader-context"
-import { EngineAttribution } from "../settings/engine-attribution"
-import { BookText } from "./book-text"
+import { MissingContentNotice } from "./missing-content-notice"
 import { PassageEditor } from "./passage-editor"
-import { LoadingIndicator, Notice, suppressErrorToast, WriteError } from "./sheet-parts"
 
 function usePassage(location: PassageLocation, isEnabled: boolean): UseQueryResult<Passage> {
   const runtime = useRuntime()
@@ -118,9 +120,9 @@ function PassageDetails({ passage, location }: { passage: Passage; location: Pas
         </AppText>
       </PassageSection>
       <PassageSection label={t("tools.passage.original")} language={sourceLang} text={passage.original}>
-        <Notice icon="lock" message={t("tools.passage.locked")}>
+        <MissingContentNotice icon="lock" message={t("tools.passage.locked")}>
           <Button variant="tonal" label={t("tools.passage.unlock")} onPress={() => void unlockOriginal()} />
-        </Notice>
+        </MissingContentNotice>
       </PassageSection>
       {passage.isEdited && <RevertButton location={location} />}
       <EngineAttribution />
@@ -148,9 +150,9 @@ export function PassageSheet({ location }: { location: PassageLocation }): React
         {passage && <PassageDetails passage={passage} location={location} />}
         {isPending && <LoadingIndicator />}
         {!passage && !isPending && (
-          <Notice icon="error-outline" message={t("common.error.storage_failure")}>
+          <MissingContentNotice icon="error-outline" message={t("common.error.storage_failure")}>
             <Button variant="tonal" label={t("common.retry")} onPress={() => void refetch()} />
-          </Notice>
+          </MissingContentNotice>
         )}
       </Sheet>
       {passage && (

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useState } from "react"
+import { useSpeechErrorAlert } from "@/features/common/use-speech"
 import { useRuntime } from "@/store/runtime-context"
 import { useReaderBook, useReaderSession } from "../reader/reader-context"
 import { ReadAloudController } from "./read-aloud-controller"
 import { createToolStore, ToolContext } from "./tool-context"
-import { useSpeechErrorAlert } from "./use-speech"
 
 /** Holds the state that the selection menu, the sheets and the bottom bar of one open book share. */
 export function ToolProvider({ children }: { children: ReactNode }): ReactNode {

@@ -12,16 +12,16 @@ import { MAX_TERM_LENGTH, suggestTerm } from "@/domain/glossary/glossary-terms"
 import { splitSentence } from "@/domain/search/excerpts"
 import { saveWord } from "@/domain/words/save-word"
 import { getLookupDirection, type WordSelection } from "@/domain/words/word-lookup"
-import { useLanguageName } from "@/i18n/language-names"
+import { BookText, ExcerptText } from "@/features/common/book-text"
+import { EngineAttribution } from "@/features/common/engine-attribution"
+import { usePronounce } from "@/features/common/use-speech"
+import { suppressErrorToast, WriteError } from "@/features/common/write-error"
+import { useLanguagePairName } from "@/i18n/language-names"
 import { useRuntime } from "@/store/runtime-context"
 import { useReaderBook, useReaderSheet } from "../reader/reader-context"
-import { EngineAttribution } from "../settings/engine-attribution"
 import { useRefreshSavedWords, useSavedWords } from "../words/word-queries"
-import { BookText, ExcerptText } from "./book-text"
 import { LookupStatus, useLookup } from "./lookup-status"
-import { suppressErrorToast, WriteError } from "./sheet-parts"
 import { useTools } from "./tool-context"
-import { usePronounce } from "./use-speech"
 
 /** A longer text is set as a paragraph and not as a headword. */
 const MAX_HEADWORD_LENGTH = 40
@@ -134,10 +134,10 @@ function WordDetails({ selection }: { selection: WordSelection }): ReactNode {
 
 export function WordSheet({ selection }: { selection: WordSelection }): ReactNode {
   const { isOpen, close } = useReaderSheet("word")
-  const getLanguageName = useLanguageName()
-  const { sourceLang, targetLang } = getLookupDirection(useReaderBook(), selection.side)
+  const getPairName = useLanguagePairName()
+  const direction = getLookupDirection(useReaderBook(), selection.side)
   return (
-    <Sheet isOpen={isOpen} onClose={close} title={`${getLanguageName(sourceLang)} → ${getLanguageName(targetLang)}`}>
+    <Sheet isOpen={isOpen} onClose={close} title={getPairName(direction)}>
       <WordDetails selection={selection} />
     </Sheet>
   )

@@ -12,7 +12,7 @@ import { SearchField } from "@/components/search-field"
 import { Sheet } from "@/components/sheet"
 import { MAX_CONTENT_WIDTH } from "@/design/layout"
 import { usePalette } from "@/design/palette-context"
-import { matchesQuery } from "../library/matches-query"
+import { matchesQuery } from "@/features/common/matches-query"
 import { LICENSE_NOTICES, type LicenseNotice } from "./license-notices"
 import { openLink } from "./open-link"
 

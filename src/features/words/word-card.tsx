@@ -10,10 +10,10 @@ import { Touchable } from "@/components/touchable"
 import { deleteSavedWord, type SavedWord } from "@/db/word-repository"
 import { usePalette } from "@/design/palette-context"
 import { splitSentence } from "@/domain/search/excerpts"
+import { BookText, ExcerptText } from "@/features/common/book-text"
 import { confirmDeletion } from "@/features/common/show-alert"
+import { usePronounce } from "@/features/common/use-speech"
 import { useRuntime } from "@/store/runtime-context"
-import { BookText, ExcerptText } from "../reading-tools/book-text"
-import { usePronounce } from "../reading-tools/use-speech"
 import { useRefreshSavedWords } from "./word-queries"
 
 function useDeleteWord(): (word: SavedWord) => void {
