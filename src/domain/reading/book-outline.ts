@@ -1,3 +1,4 @@
+import { type PassageLocation } from "@/db/passage-repository"
 import {
   type BookLocation,
   findSegmentOrderAt,
@@ -11,8 +12,6 @@ import type { DomainContext } from "../domain-context"
 /** A shorter section, such as a part's title or a short poem, shares its page with the next one. */
 const MIN_OWN_PAGE_LENGTH = 1500
 const MAX_PAGE_START_DEPTH = 2
-
-type PassageLocation = Pick<BookLocation, "spineIndex" | "segmentOrder">
 
 export interface BookPart extends Omit<PartRow, "isLinear"> {
   /** Counted across the whole book. */

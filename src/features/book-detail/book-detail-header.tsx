@@ -7,9 +7,9 @@ import { Icon } from "@/components/icon"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
 import { DARK_PALETTE } from "@/design/palettes"
+import { RenameSheet } from "@/features/library/rename-sheet"
+import { useBookMenu } from "@/features/library/use-book-menu"
 import { useRuntime } from "@/store/runtime-context"
-import { RenameSheet } from "../library/rename-sheet"
-import { useBookMenu } from "../library/use-book-menu"
 
 interface BookDetailHeaderProps {
   book: Book

@@ -7,7 +7,7 @@ import type { Book } from "@/db/book-repository"
 import { PaletteProvider } from "@/design/palette-context"
 import { applyOpacity, DARK_PALETTE } from "@/design/palettes"
 import { useCoverUri } from "@/features/common/use-cover-uri"
-import { LibraryCover } from "../library/library-cover"
+import { LibraryCover } from "@/features/library/library-cover"
 
 /** Light text keeps a contrast of 4.5 through it, even over a white cover. */
 const SCRIM_COLOR = applyOpacity("#140F0C", 0.62)

@@ -6,8 +6,8 @@ import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { Touchable } from "@/components/touchable"
 import type { Book } from "@/db/book-repository"
+import { ExportHistory } from "@/features/export/export-history"
 import { useFormatters } from "@/i18n/use-formatters"
-import { ExportHistory } from "../export/export-history"
 import { Notice } from "./notice"
 
 /** About three lines on a phone. */

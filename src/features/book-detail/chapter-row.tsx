@@ -7,8 +7,8 @@ import { ProgressRing } from "@/components/progress-ring"
 import { Touchable } from "@/components/touchable"
 import type { Chapter } from "@/db/chapter-repository"
 import { usePalette } from "@/design/palette-context"
+import { openReader } from "@/features/library/book-navigation"
 import { useFormatters } from "@/i18n/use-formatters"
-import { openReader } from "../library/book-navigation"
 
 const CARD_RADIUS = 24
 

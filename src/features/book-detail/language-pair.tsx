@@ -10,9 +10,9 @@ import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
 import { changeBookLanguages, type LanguageChanges, wouldDiscardWork } from "@/domain/translation/book-languages"
 import { confirmAction } from "@/features/common/show-alert"
+import { LanguagePicker } from "@/features/language-picker/language-picker"
 import { useLanguageName } from "@/i18n/language-names"
 import { useRuntime } from "@/store/runtime-context"
-import { LanguagePicker } from "../language-picker/language-picker"
 
 function useChangeLanguages(bookId: string): (changes: LanguageChanges) => void {
   const { t } = useTranslation()

@@ -1,8 +1,8 @@
 import type { Book } from "@/db/book-repository"
 import { isExportable } from "@/domain/export/export-records"
 import { getPrimaryLanguage } from "@/epub/language"
+import { canReadBook } from "@/features/library/book-rules"
 import type { LanguagePairStatus } from "@/services/translation-engine"
-import { canReadBook } from "../library/book-rules"
 
 /** Why the book's languages cannot be translated. */
 export type PairProblem = "unknownSource" | "sameLanguage" | "unsupportedPair"

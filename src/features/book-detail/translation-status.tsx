@@ -4,9 +4,9 @@ import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Icon } from "@/components/icon"
 import { ProgressRing } from "@/components/progress-ring"
+import { useIsQueued } from "@/features/library/use-book-display"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useRuntime } from "@/store/runtime-context"
-import { useIsQueued } from "../library/use-book-display"
 import { describeTranslation, type TranslationFacts } from "./describe-translation"
 
 function useRemainingMinutes(bookId: string): number | null {

@@ -12,12 +12,12 @@ import {
   startTranslation,
 } from "@/domain/translation/translation-commands"
 import { confirmAction } from "@/features/common/show-alert"
+import { useOpenExport } from "@/features/export/use-open-export"
+import { openReader } from "@/features/library/book-navigation"
 import { useLanguageName } from "@/i18n/language-names"
 import { useFormatters } from "@/i18n/use-formatters"
 import { EngineError } from "@/services/translation-engine"
 import { useRuntime } from "@/store/runtime-context"
-import { useOpenExport } from "../export/use-open-export"
-import { openReader } from "../library/book-navigation"
 import { markDownloadRequested } from "./language-downloads"
 import type { BookAction } from "./translation-state"
 

@@ -2,8 +2,8 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { shallow } from "zustand/shallow"
 import { waitForSheetDismissal } from "@/components/sheet-presentation"
-import { confirmAction } from "@/features/common/show-alert"
 import { useRuntime } from "@/store/runtime-context"
+import { confirmAction } from "./show-alert"
 
 interface SheetDraft<Draft> {
   draft: Draft

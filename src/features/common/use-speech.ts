@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import { Platform } from "react-native"
 import { MissingVoiceError, pronounceText } from "@/domain/read-aloud/voices"
-import { showMessage } from "@/features/common/show-alert"
 import { useLanguageName } from "@/i18n/language-names"
 import { useRuntime } from "@/store/runtime-context"
+import { showMessage } from "./show-alert"
 
 export function useSpeechErrorAlert(): (error: unknown) => void {
   const { t } = useTranslation()

@@ -6,8 +6,8 @@ import { exportBook } from "@/domain/export/export-book"
 import { ExportError } from "@/domain/export/export-error"
 import type { StorageErrorCode } from "@/domain/storage-errors"
 import type { ReadingMode } from "@/epub/content/content-types"
+import { useRequirePro } from "@/features/paywall/use-require-pro"
 import { useRuntime } from "@/store/runtime-context"
-import { useRequirePro } from "../paywall/use-require-pro"
 import { useShareExport } from "./use-share-export"
 
 export type ExportState =

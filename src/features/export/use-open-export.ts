@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query"
 import { useRouter } from "expo-router"
 import { getFreeExportsLeft } from "@/domain/export/export-records"
+import { useRequirePro } from "@/features/paywall/use-require-pro"
 import { useRuntime } from "@/store/runtime-context"
-import { useRequirePro } from "../paywall/use-require-pro"
 
 /** Opens the Export screen. With no free export left, the paywall comes first. */
 export function useOpenExport(): (bookId: string) => void {

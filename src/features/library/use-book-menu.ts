@@ -4,9 +4,9 @@ import type { Book } from "@/db/book-repository"
 import { isExportable } from "@/domain/export/export-records"
 import { deleteBook } from "@/domain/library/delete-book"
 import { confirmDeletion } from "@/features/common/show-alert"
+import { useOpenExport } from "@/features/export/use-open-export"
 import type { MenuAction } from "@/services/menu"
 import { useRuntime } from "@/store/runtime-context"
-import { useOpenExport } from "../export/use-open-export"
 import { openBookDetail } from "./book-navigation"
 
 export type ListBookActions = (book: Book) => MenuAction[]

@@ -6,7 +6,7 @@ import { AppText } from "@/components/app-text"
 import { BookCover } from "@/components/book-cover"
 import { Button } from "@/components/button"
 import { getPart, getPartStart } from "@/domain/reading/book-outline"
-import { useRuntime } from "@/store/runtime-context"
+import { useCoverUri } from "@/features/common/use-cover-uri"
 import { RoundButton } from "./chrome/round-button"
 import { LeaveButton } from "./leave-button"
 import { useReaderBook, useReaderSession } from "./reader-context"
@@ -19,8 +19,7 @@ export function FinishedPage(): ReactNode {
   const { t } = useTranslation()
   const session = useReaderSession()
   const book = useReaderBook()
-  const { fileStorage } = useRuntime()
-  const coverUri = book.coverPath && fileStorage.getUri(book.coverPath)
+  const coverUri = useCoverUri(book)
   const theme = useReaderTheme()
   const { isCompact, controlInsets } = useReaderLayout()
 

@@ -3,11 +3,6 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/button"
 
-export function closeReader(): void {
-  if (router.canGoBack()) router.back()
-  else router.replace("/")
-}
-
 export function LeaveButton({ variant = "text" }: { variant?: "filled" | "text" }): ReactNode {
   const { t } = useTranslation()
   return <Button variant={variant} label={t("common.goToLibrary")} onPress={() => router.dismissTo("/")} />

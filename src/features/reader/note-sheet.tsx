@@ -7,22 +7,16 @@ import { Button } from "@/components/button"
 import { Sheet } from "@/components/sheet"
 import type { InternalTarget } from "@/domain/reading/links"
 import { loadNote } from "@/domain/reading/notes"
-import { getTextDirection } from "@/epub/language"
+import { BookText } from "@/features/common/book-text"
 import { queryKeys } from "@/store/query-keys"
 import { useRuntime } from "@/store/runtime-context"
 import { useReaderBook, useReaderSession, useReaderSheet, useReaderState } from "./reader-context"
 
 function NoteText({ text, language, tone }: { text: string; language: string; tone: Tone }): ReactNode {
-  const isRightToLeft = getTextDirection(language) === "rtl"
   return (
-    <AppText
-      selectable
-      tone={tone}
-      accessibilityLanguage={language}
-      style={{ fontSize: 17, lineHeight: 26, textAlign: isRightToLeft ? "right" : "left" }}
-    >
+    <BookText selectable tone={tone} language={language} style={{ fontSize: 17, lineHeight: 26 }}>
       {text}
-    </AppText>
+    </BookText>
   )
 }
 

@@ -6,6 +6,7 @@ import { getSegmentId } from "@/db/segment-repository"
 import { getPart } from "@/domain/reading/book-outline"
 import { resolveLink } from "@/domain/reading/links"
 import { retrySegment } from "@/domain/translation/retry-segment"
+import { confirmAction } from "@/features/common/show-alert"
 import { useRuntime } from "@/store/runtime-context"
 import { type PageMessage, parsePageMessage } from "@/webview/page-messages"
 import { useReaderBook, useReaderSession } from "./reader-context"
@@ -21,15 +22,12 @@ export function usePageMessages(): (json: string) => void {
   const bookId = useReaderBook().id
 
   async function openExternalLink(url: string): Promise<void> {
-    const buttonId = await runtime.alerts.showAlert({
+    const isConfirmed = await confirmAction(runtime, {
       title: t("reader.link.title"),
       message: url,
-      buttons: [
-        { id: "cancel", label: t("common.cancel"), style: "cancel" },
-        { id: "open", label: t("reader.link.open") },
-      ],
+      confirmLabel: t("reader.link.open"),
     })
-    if (buttonId === "open") await Linking.openURL(url)
+    if (isConfirmed) await Linking.openURL(url)
   }
 
   const { mutate: followLink } = useMutation({

@@ -2,9 +2,9 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Icon } from "@/components/icon"
-import { RoundButton } from "../reader/chrome/round-button"
-import { useReaderState } from "../reader/reader-context"
-import { areControlsVisible } from "../reader/session/reader-store"
+import { RoundButton } from "@/features/reader/chrome/round-button"
+import { useReaderState } from "@/features/reader/reader-context"
+import { areControlsVisible } from "@/features/reader/session/reader-store"
 import { usePageBookmark } from "./use-bookmarks"
 
 /** A button among the controls. While those are hidden, a bookmarked page shows only the icon. */

@@ -5,9 +5,9 @@ import { Button } from "@/components/button"
 import { LoadingIndicator } from "@/components/loading-indicator"
 import { type LookupResult, lookUpWord, type WordSelection } from "@/domain/words/word-lookup"
 import { suppressErrorToast } from "@/features/common/write-error"
+import { useReaderBook, useReaderSheet } from "@/features/reader/reader-context"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useRuntime } from "@/store/runtime-context"
-import { useReaderBook, useReaderSheet } from "../reader/reader-context"
 import { MissingContentNotice } from "./missing-content-notice"
 
 /** Runs while the word sheet is open, and again when a language has been installed. */

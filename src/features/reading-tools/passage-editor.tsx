@@ -12,8 +12,8 @@ import { editPassage, type Passage } from "@/domain/passages/passage"
 import { BookText, getDirectionStyle } from "@/features/common/book-text"
 import { useSheetDraft } from "@/features/common/use-sheet-draft"
 import { suppressErrorToast, WriteError } from "@/features/common/write-error"
+import { useReaderBook } from "@/features/reader/reader-context"
 import { useRuntime } from "@/store/runtime-context"
-import { useReaderBook } from "../reader/reader-context"
 
 /** The field scrolls its own text, and ends above the keyboard, so the caret stays visible. */
 const FIELD_HEIGHT_RATIO = 0.3

@@ -4,9 +4,9 @@ import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { IconButton } from "@/components/icon-button"
 import { SPEECH_RATE_RANGE } from "@/domain/preferences"
+import { useControlStyle } from "@/features/reader/chrome/round-button"
 import { usePreferences, useUpdatePreferences } from "@/store/preference-store"
 import { useRuntime } from "@/store/runtime-context"
-import { useControlStyle } from "../reader/chrome/round-button"
 import { useTools } from "./tool-context"
 
 const { min, max, step } = SPEECH_RATE_RANGE

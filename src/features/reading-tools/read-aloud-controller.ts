@@ -2,10 +2,10 @@ import type { BookLocation } from "@/db/reading-repository"
 import type { DomainContext } from "@/domain/domain-context"
 import { type PlayerOptions, ReadAloudPlayer } from "@/domain/read-aloud/read-aloud-player"
 import type { Utterance } from "@/domain/read-aloud/utterances"
+import type { ReaderSession } from "@/features/reader/session/reader-session"
+import { areControlsVisible, type ReaderState } from "@/features/reader/session/reader-store"
 import { type Unsubscribe, unsubscribeAll } from "@/services/subscription"
 import { usePreferences } from "@/store/preference-store"
-import type { ReaderSession } from "../reader/session/reader-session"
-import { areControlsVisible, type ReaderState } from "../reader/session/reader-store"
 
 /** The page reports a move late, so after quick skips it can report one for any of this many sentences. */
 const RECENT_LOCATION_COUNT = 5

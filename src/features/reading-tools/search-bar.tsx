@@ -6,8 +6,8 @@ import { Icon } from "@/components/icon"
 import { IconButton } from "@/components/icon-button"
 import { Touchable } from "@/components/touchable"
 import { getHitMatch } from "@/domain/search/excerpts"
-import { useControlStyle } from "../reader/chrome/round-button"
-import { useReaderSession, useReaderSheet } from "../reader/reader-context"
+import { useControlStyle } from "@/features/reader/chrome/round-button"
+import { useReaderSession, useReaderSheet } from "@/features/reader/reader-context"
 import { type HitCursor, useTools } from "./tool-context"
 
 /** The returned function turns to the cursor's hit and highlights it. Null ends stepping through the hits. */

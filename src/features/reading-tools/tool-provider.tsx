@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react"
 import { useSpeechErrorAlert } from "@/features/common/use-speech"
+import { useReaderBook, useReaderSession } from "@/features/reader/reader-context"
 import { useRuntime } from "@/store/runtime-context"
-import { useReaderBook, useReaderSession } from "../reader/reader-context"
 import { ReadAloudController } from "./read-aloud-controller"
 import { createToolStore, ToolContext } from "./tool-context"
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react"
 import { BookSearch, type SearchHit } from "@/domain/search/book-search"
 import type { ReadingMode } from "@/epub/content/content-types"
+import { useReaderBook, useReaderState } from "@/features/reader/reader-context"
 import { useRuntime } from "@/store/runtime-context"
-import { useReaderBook, useReaderState } from "../reader/reader-context"
 
 export interface SearchResults {
   query: string

@@ -2,8 +2,8 @@ import { type UseQueryResult, useMutation, useQuery, useQueryClient } from "@tan
 import { playSelectionHaptic } from "@/components/haptics"
 import { type Bookmark, deleteBookmarks, listBookmarks } from "@/db/bookmark-repository"
 import { addBookmark } from "@/domain/bookmarks/bookmarks"
+import { useReaderBook, useReaderSession, useReaderState } from "@/features/reader/reader-context"
 import { useRuntime } from "@/store/runtime-context"
-import { useReaderBook, useReaderSession, useReaderState } from "../reader/reader-context"
 
 function useBookmarksKey(): string[] {
   return ["bookmarks", useReaderBook().id]

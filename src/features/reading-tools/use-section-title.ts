@@ -1,7 +1,7 @@
 import type { PassageLocation } from "@/db/passage-repository"
 import { findSectionIndex } from "@/domain/reading/book-outline"
-import { useReaderSession } from "../reader/reader-context"
-import { useEntryTitle } from "../reader/use-navigation-entries"
+import { useReaderSession } from "@/features/reader/reader-context"
+import { useEntryTitle } from "@/features/reader/use-navigation-entries"
 
 export function useSectionTitle(location: PassageLocation): string {
   const { outline } = useReaderSession()

@@ -2,9 +2,9 @@ import { setStringAsync } from "expo-clipboard"
 import { useTranslation } from "react-i18next"
 import { showToast } from "@/components/toast"
 import { normalizeSelectedText } from "@/domain/words/word-lookup"
+import { useReaderSession } from "@/features/reader/reader-context"
+import { showOverlay } from "@/features/reader/session/reader-store"
 import type { SelectionMenuItem } from "@/services/web-view"
-import { useReaderSession } from "../reader/reader-context"
-import { showOverlay } from "../reader/session/reader-store"
 import { useTools } from "./tool-context"
 
 /** The items that replace the system's menu for text selected on the page. */

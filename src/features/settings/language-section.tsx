@@ -6,12 +6,12 @@ import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { Sheet } from "@/components/sheet"
 import { resolveDeviceTargetLang } from "@/domain/translation/default-language"
+import { LanguagePicker } from "@/features/language-picker/language-picker"
+import { LanguageRow } from "@/features/language-picker/language-row"
 import { getNativeLanguageName, useLanguageName } from "@/i18n/language-names"
 import { INTERFACE_LANGUAGES, resolveInterfaceLanguage } from "@/i18n/resources"
 import { usePreferences, useUpdatePreferences } from "@/store/preference-store"
 import { useRuntime } from "@/store/runtime-context"
-import { LanguagePicker } from "../language-picker/language-picker"
-import { LanguageRow } from "../language-picker/language-row"
 
 function TargetLanguageRow(): ReactNode {
   const { t } = useTranslation()

@@ -11,9 +11,9 @@ import { showToast } from "@/components/toast"
 import { Touchable } from "@/components/touchable"
 import { usePalette } from "@/design/palette-context"
 import { restorePro } from "@/domain/entitlement/entitlement"
+import { ON_GRADIENT_COLOR, ProGradient } from "@/features/paywall/pro-gradient"
 import { useIsPro } from "@/store/entitlement-queries"
 import { useRuntime } from "@/store/runtime-context"
-import { ON_GRADIENT_COLOR, ProGradient } from "../paywall/pro-gradient"
 
 function ProBanner(): ReactNode {
   const { t } = useTranslation()

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next"
 import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native"
 import Animated, { FadeIn, FadeInDown, FadeOut } from "react-native-reanimated"
 import { applyOpacity } from "@/design/palettes"
+import { closeScreen } from "@/features/common/close-screen"
 import { BookmarkButton } from "@/features/reading-tools/bookmark-button"
 import { ToolBar, ToolPills } from "@/features/reading-tools/tool-overlays"
-import { closeReader } from "../leave-button"
 import { useReaderSession, useReaderState } from "../reader-context"
 import { areControlsVisible, showOverlay } from "../session/reader-store"
 import { useNavigationEntries } from "../use-navigation-entries"
@@ -43,7 +43,7 @@ function TopControls(): ReactNode {
     <ControlRow>
       <View style={{ width: CONTROL_SIZE }} />
       <ChapterLabel />
-      <RoundButton icon="close" label={t("reader.close")} onPress={closeReader} />
+      <RoundButton icon="close" label={t("reader.close")} onPress={closeScreen} />
     </ControlRow>
   )
 }
