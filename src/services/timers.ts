@@ -19,13 +19,17 @@ export async function resolveWithin<Result, Fallback>(
   }
 }
 
-/** Like `resolveWithin`, but rejects after `timeoutMs`. */
-export async function applyTimeout<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
+/** Like `resolveWithin`, but rejects after `timeoutMs`. The error names the limit as `timeoutName`. */
+export async function applyTimeout<Result>(
+  operation: Promise<Result>,
+  timeoutMs: number,
+  timeoutName: string,
+): Promise<Result> {
   const outcome = await resolveWithin(
     operation.then((result) => ({ result })),
     timeoutMs,
     null,
   )
-  if (!outcome) throw new Error(`operation exceeded timeoutMs ${timeoutMs}`)
+  if (!outcome) throw new Error(`operation exceeded ${timeoutName} ${timeoutMs}`)
   return outcome.result
 }

@@ -50,7 +50,7 @@ export function watchEntitlement(context: EntitlementContext & Pick<DomainContex
 
 /** Rejects when the store is unreachable or slow. */
 export function loadProduct({ billing }: Pick<DomainContext, "billing">): Promise<Product> {
-  return applyTimeout(billing.getProduct(), PRODUCT_TIMEOUT_MS)
+  return applyTimeout(billing.getProduct(), PRODUCT_TIMEOUT_MS, "PRODUCT_TIMEOUT_MS")
 }
 
 export function buyPro(

@@ -34,6 +34,10 @@ const PRO_PRODUCT_ID = "twinleaf_pro"
 /** Applies to calls that show no system dialog. */
 export const STORE_TIMEOUT_MS = 20_000
 
+function applyStoreTimeout<Result>(call: Promise<Result>): Promise<Result> {
+  return applyTimeout(call, STORE_TIMEOUT_MS, "STORE_TIMEOUT_MS")
+}
+
 function getEntitlement({ purchases, isAuthoritative }: PurchaseQuery): StoreEntitlement {
   const ownedPurchase = purchases.find(({ state }) => state === "purchased")
   if (ownedPurchase) return { state: "owned", transactionId: ownedPurchase.transactionId }
@@ -59,7 +63,7 @@ export function createBillingAdapter(nativeModule: StoreBillingModule, playLicen
   }
 
   async function queryPurchases(): Promise<PurchaseQuery> {
-    const query = await applyTimeout(nativeModule.queryPurchases(PRO_PRODUCT_ID), STORE_TIMEOUT_MS)
+    const query = await applyStoreTimeout(nativeModule.queryPurchases(PRO_PRODUCT_ID))
     acknowledgePurchases(query.purchases)
     return query
   }
@@ -77,7 +81,7 @@ export function createBillingAdapter(nativeModule: StoreBillingModule, playLicen
 
   return {
     async getProduct() {
-      return { localizedPrice: await applyTimeout(nativeModule.getLocalizedPrice(PRO_PRODUCT_ID), STORE_TIMEOUT_MS) }
+      return { localizedPrice: await applyStoreTimeout(nativeModule.getLocalizedPrice(PRO_PRODUCT_ID)) }
     },
 
     async buyProduct() {
