@@ -7,13 +7,13 @@ const ESM_ONLY_PACKAGES = [
   "entities",
   "encoding-sniffer",
   "@exodus/bytes",
+  "@formatjs",
 ]
 const REACT_NATIVE_PACKAGES = [
   "react-native",
   "@react-native",
   "expo",
   "@expo",
-  "@formatjs",
   "@shopify/flash-list",
   "nativewind",
   "standard-navigation",

@@ -1,7 +1,7 @@
-import { createTranslator } from "@dev/testing/translator"
+import { i18n } from "@/i18n/i18n"
 import { describeTranslation } from "./describe-translation"
 
-const t = createTranslator()
+const { t } = i18n
 
 function describeBook(bookChanges, factChanges = {}) {
   const book = { status: "translating", segmentCount: 2000, translatedCount: 1200, errorCount: 0, ...bookChanges }

@@ -2,12 +2,12 @@ import { buildEpub } from "@dev/testing/build-epub"
 import { createPickedDocument } from "@dev/testing/picked-document"
 import { ScriptedAlerts } from "@dev/testing/scripted-alerts"
 import { createTestContext, importTestBook } from "@dev/testing/test-context"
-import { createTranslator } from "@dev/testing/translator"
 import { listBooks } from "@/db/book-repository"
+import { i18n } from "@/i18n/i18n"
 import { importDocuments } from "./import-documents"
 import { describeImportFailures } from "./import-messages"
 
-const t = createTranslator()
+const { t } = i18n
 const FIXED_LAYOUT = { metadata: '<meta property="rendition:layout">pre-paginated</meta>' }
 
 async function createFlow(buttonLabels = []) {
