@@ -6,7 +6,7 @@ import { usePalette } from "@/design/palette-context"
 import { GeneratedCover } from "./generated-cover"
 
 /** Height divided by width. */
-export const COVER_ASPECT_RATIO = 1.46
+export const COVER_HEIGHT_RATIO = 1.46
 
 interface BookCoverProps {
   title: string
@@ -27,7 +27,7 @@ export function BookCover({ title, author, imageUri, width, hasShadow = false }:
   // A URI rather than a flag, because a list recycles this view for other books.
   const [failedUri, setFailedUri] = useState<string | null>(null)
   const borderRadius = getCoverRadius(width)
-  const height = Math.round(width * COVER_ASPECT_RATIO)
+  const height = Math.round(width * COVER_HEIGHT_RATIO)
   return (
     <View aria-hidden style={{ width, height, borderRadius, boxShadow: hasShadow ? SHADOWS.cover : undefined }}>
       <View style={{ flex: 1, borderRadius, overflow: "hidden", backgroundColor: palette.placeholder }}>

@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { usePalette } from "@/design/palette-context"
 import { AppText } from "./app-text"
 
-export function SectionLabel({ children }: { children: string }): ReactNode {
+export function GroupHeading({ children }: { children: string }): ReactNode {
   return (
     <AppText className="px-4" role="heading" tone="muted" weight="700">
       {children}
@@ -22,7 +22,7 @@ export function ListGroup({ title, footer, children }: ListGroupProps): ReactNod
   const palette = usePalette()
   return (
     <View className="gap-2.5">
-      {title && <SectionLabel>{title}</SectionLabel>}
+      {title && <GroupHeading>{title}</GroupHeading>}
       <View
         className="overflow-hidden rounded-3xl border"
         style={{ backgroundColor: palette.surface, borderColor: palette.border }}

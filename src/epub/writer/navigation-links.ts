@@ -19,7 +19,7 @@ export function translateLabel(label: string, { labelTranslations, mode }: Editi
 }
 
 /** A heading links to its first child. An entry without a label or a target is replaced by its children. */
-async function buildLinkTree(context: LinkContext, entries: ContentsEntry[]): Promise<NavigationLink[]> {
+async function resolveNavigationLinks(context: LinkContext, entries: ContentsEntry[]): Promise<NavigationLink[]> {
   const { references, edition, yieldIfDue } = context
   let nextIndex = 0
 
@@ -47,7 +47,7 @@ async function buildLandmarks(context: LinkContext, entries: ContentsEntry[]): P
   for (const entry of entries) {
     // A prefixed type would need its vocabulary declared.
     const sourceType = splitTokens(entry.type?.toLowerCase()).find((token) => /^[a-z-]+$/.test(token))
-    const [link] = sourceType ? await buildLinkTree(context, [entry]) : []
+    const [link] = sourceType ? await resolveNavigationLinks(context, [entry]) : []
     if (!sourceType || !link) continue
     const type = LANDMARK_TYPES.get(sourceType) ?? sourceType
     linksByKey.set(`${type} ${link.path}#${link.fragment}`, { ...link, type })
@@ -66,11 +66,14 @@ export async function buildNavigationLinks(
     const label = title ?? (index === 0 ? edition.title : "")
     return { label, path, depth: 0, fragment: null, type: null }
   })
-  const toc = await buildLinkTree(context, navigation.contents)
+  const toc = await resolveNavigationLinks(context, navigation.contents)
   const pageEntries = navigation.pageList.map((entry) => ({ ...entry, depth: 0 }))
   return {
-    toc: toc.length > 0 ? toc : await buildLinkTree(context, chapterEntries),
-    pageList: await buildLinkTree({ ...context, edition: { ...edition, labelTranslations: new Map() } }, pageEntries),
+    toc: toc.length > 0 ? toc : await resolveNavigationLinks(context, chapterEntries),
+    pageList: await resolveNavigationLinks(
+      { ...context, edition: { ...edition, labelTranslations: new Map() } },
+      pageEntries,
+    ),
     landmarks: await buildLandmarks(context, navigation.landmarks),
   }
 }

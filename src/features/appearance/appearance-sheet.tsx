@@ -11,7 +11,7 @@ import { FontList } from "@/features/fonts/font-list"
 import { useRequirePro } from "@/features/paywall/use-require-pro"
 import { PreferenceSlider } from "./preference-slider"
 import { PreviewPanel } from "./preview-panel"
-import { ThemeSwatches } from "./theme-swatches"
+import { ThemePicker } from "./theme-picker"
 
 interface AppearanceSheetProps {
   isOpen: boolean
@@ -43,7 +43,7 @@ export function AppearanceSheet({ isOpen, onOpen, onClose, languages }: Appearan
   return (
     <>
       <PreviewPanel isOpen={isOpen && !isFontListShown} onClose={onClose} title={t("reader.appearance.title")}>
-        <ThemeSwatches onRequirePro={() => showPaywall("auto_theme")} />
+        <ThemePicker onRequirePro={() => showPaywall("auto_theme")} />
         <View className="rounded-xl" style={{ backgroundColor: palette.surface }}>
           <PreferenceSlider name="fontSize" icon="format-size" range={FONT_SIZE_RANGE} />
           <PreferenceSlider name="lineSpacing" icon="format-line-spacing" range={LINE_SPACING_RANGE} />

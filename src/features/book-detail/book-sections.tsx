@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/button"
-import { SectionLabel } from "@/components/list-group"
+import { GroupHeading } from "@/components/list-group"
 import type { Book } from "@/db/book-repository"
 import { MAX_CONTENT_WIDTH } from "@/design/layout"
 import { canReadBook } from "@/features/library/book-rules"
@@ -57,7 +57,7 @@ export function BookSections({ book, hero, onScroll }: BookSectionsProps): React
             <TranslationCard book={book} />
             <BookInformation book={book} />
             {chapters.length > 0 && (
-              <SectionLabel>{t("bookDetail.chapters.count", { count: chapters.length })}</SectionLabel>
+              <GroupHeading>{t("bookDetail.chapters.count", { count: chapters.length })}</GroupHeading>
             )}
             {isError && (
               <Notice title={t("bookDetail.chapters.loadError")} message={t("common.error.message")}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { AppText } from "@/components/app-text"
-import { COVER_ASPECT_RATIO } from "@/components/book-cover"
+import { COVER_HEIGHT_RATIO } from "@/components/book-cover"
 import type { Book } from "@/db/book-repository"
 import { openBookScreen } from "./book-navigation"
 import { BookPressable } from "./book-pressable"
@@ -28,7 +28,7 @@ export function BookCard({ book, width, listActions }: BookCardProps): ReactNode
       actions={listActions(book)}
       style={styles.card}
       pressedStyle={styles.pressed}
-      overflowPosition={{ top: CELL_PADDING + width * COVER_ASPECT_RATIO + 20, right: -CELL_PADDING }}
+      overflowPosition={{ top: CELL_PADDING + width * COVER_HEIGHT_RATIO + 20, right: -CELL_PADDING }}
       onPress={() => openBookScreen(book)}
     >
       <LibraryCover book={book} width={width} />

@@ -8,8 +8,8 @@ import type { Book } from "@/db/book-repository"
 import type { Preferences } from "@/domain/preferences"
 import { BookCard } from "./book-card"
 import { BookRow } from "./book-row"
-import { ContinueReadingCard } from "./continue-reading-card"
 import { CELL_PADDING, LIST_PADDING, type LibraryColumns } from "./library-layout"
+import { StartedBookCard } from "./started-book-card"
 import type { ListBookActions } from "./use-book-menu"
 
 // By default the list follows its first visible book, which would hide a book inserted above it.
@@ -83,7 +83,7 @@ export function BookList({
               <ListLabel label={t("library.continueReading")} />
               <View className="flex-row items-start gap-3">
                 {booksToContinue.map((book) => (
-                  <ContinueReadingCard key={book.id} book={book} isCompact={isCompact} listActions={listActions} />
+                  <StartedBookCard key={book.id} book={book} isCompact={isCompact} listActions={listActions} />
                 ))}
               </View>
             </View>

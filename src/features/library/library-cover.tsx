@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { ActivityIndicator } from "react-native"
-import { BookCover, COVER_ASPECT_RATIO, getCoverRadius } from "@/components/book-cover"
+import { BookCover, COVER_HEIGHT_RATIO, getCoverRadius } from "@/components/book-cover"
 import type { Book } from "@/db/book-repository"
 import { usePalette } from "@/design/palette-context"
 import { useCoverUri } from "@/features/common/use-cover-uri"
@@ -16,7 +16,7 @@ export function LibraryCover({ book, width, hasShadow }: LibraryCoverProps): Rea
   const palette = usePalette()
   const coverUri = useCoverUri(book)
   if (book.status === "importing") {
-    const height = Math.round(width * COVER_ASPECT_RATIO)
+    const height = Math.round(width * COVER_HEIGHT_RATIO)
     return (
       <ActivityIndicator
         style={{ width, height, borderRadius: getCoverRadius(width), backgroundColor: palette.placeholder }}

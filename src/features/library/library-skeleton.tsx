@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated"
-import { COVER_ASPECT_RATIO, getCoverRadius } from "@/components/book-cover"
+import { COVER_HEIGHT_RATIO, getCoverRadius } from "@/components/book-cover"
 import { usePalette } from "@/design/palette-context"
 import type { Preferences } from "@/domain/preferences"
 import { ROW_COVER_WIDTH } from "./book-row"
@@ -24,7 +24,7 @@ export function LibrarySkeleton({ layout, columnCount, itemWidth }: LibrarySkele
 
   const isGrid = layout === "grid"
   const width = isGrid ? itemWidth : ROW_COVER_WIDTH
-  const coverStyle = { width, height: width * COVER_ASPECT_RATIO, borderRadius: getCoverRadius(width), backgroundColor }
+  const coverStyle = { width, height: width * COVER_HEIGHT_RATIO, borderRadius: getCoverRadius(width), backgroundColor }
   return (
     <Animated.View
       style={[

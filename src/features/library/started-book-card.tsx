@@ -8,19 +8,19 @@ import type { Book } from "@/db/book-repository"
 import { SHADOWS } from "@/design/layout"
 import { usePalette } from "@/design/palette-context"
 import { useCoverUri } from "@/features/common/use-cover-uri"
-import { openReader } from "./book-navigation"
-import { BookPressable } from "./book-pressable"
-import { LibraryCover } from "./library-cover"
-import { useBookDisplay } from "./use-book-display"
-import type { ListBookActions } from "./use-book-menu"
+import { openReader } from "@/features/library/book-navigation"
+import { BookPressable } from "@/features/library/book-pressable"
+import { LibraryCover } from "@/features/library/library-cover"
+import { useBookDisplay } from "@/features/library/use-book-display"
+import type { ListBookActions } from "@/features/library/use-book-menu"
 
-interface ContinueReadingCardProps {
+interface StartedBookCardProps {
   book: Book
   isCompact: boolean
   listActions: ListBookActions
 }
 
-export function ContinueReadingCard({ book, isCompact, listActions }: ContinueReadingCardProps): ReactNode {
+export function StartedBookCard({ book, isCompact, listActions }: StartedBookCardProps): ReactNode {
   const { t } = useTranslation()
   const palette = usePalette()
   const coverUri = useCoverUri(book)

@@ -15,14 +15,14 @@ type Theme = Preferences["theme"]
 
 const THEMES: Theme[] = ["light", "sepia", "dark", "auto"]
 
-interface ThemeSwatchProps {
+interface ThemeOptionProps {
   theme: Theme
   isSelected: boolean
   isLocked: boolean
   onPress: () => void
 }
 
-function ThemeSwatch({ theme, isSelected, isLocked, onPress }: ThemeSwatchProps): ReactNode {
+function ThemeOption({ theme, isSelected, isLocked, onPress }: ThemeOptionProps): ReactNode {
   const { t } = useTranslation()
   const palette = usePalette()
   const { page, text } = theme === "auto" ? { page: palette.surface, text: palette.text } : READER_THEMES[theme]
@@ -52,7 +52,7 @@ function ThemeSwatch({ theme, isSelected, isLocked, onPress }: ThemeSwatchProps)
   )
 }
 
-export function ThemeSwatches({ onRequirePro }: { onRequirePro: () => Promise<boolean> }): ReactNode {
+export function ThemePicker({ onRequirePro }: { onRequirePro: () => Promise<boolean> }): ReactNode {
   const { t } = useTranslation()
   const isPro = useIsPro()
   const storedTheme = usePreferences((preferences) => preferences.theme)
@@ -69,7 +69,7 @@ export function ThemeSwatches({ onRequirePro }: { onRequirePro: () => Promise<bo
   return (
     <View className="flex-row gap-2" role="radiogroup" aria-label={t("reader.appearance.theme")}>
       {THEMES.map((theme) => (
-        <ThemeSwatch
+        <ThemeOption
           key={theme}
           theme={theme}
           isSelected={theme === getEffectiveTheme(storedTheme, isPro)}
