@@ -1,4 +1,3 @@
-import { createHash, randomUUID } from "node:crypto"
 import fs from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
@@ -8,18 +7,19 @@ import { refreshEntitlement } from "@/domain/entitlement/entitlement"
 import { importBook } from "@/domain/library/import-book"
 import { createRuntime, type Runtime, startRuntime } from "@/domain/runtime"
 import { startTranslation } from "@/domain/translation/translation-commands"
-import { createDatabase } from "@/services/database"
 import type { DiagnosticEvent } from "@/services/diagnostics"
+import { type PickedDocument } from "@/services/document-picker"
 import type { Services } from "@/services/services"
 import type { Unsubscribe } from "@/services/subscription"
 import { waitForDelay } from "@/services/timers"
-import { FakeAppState } from "../fakes/fake-app-state"
+import type { FakeAppState } from "../fakes/fake-app-state"
 import { FakeBilling } from "../fakes/fake-billing"
-import { FakeDiagnostics } from "../fakes/fake-diagnostics"
-import { FakeSpeech } from "../fakes/fake-speech"
+import type { FakeDiagnostics } from "../fakes/fake-diagnostics"
+import type { FakeSpeech } from "../fakes/fake-speech"
 import { FakeTranslationEngine } from "../fakes/fake-translation-engine"
 import { openNodeConnection } from "../node/node-database"
-import { NodeFileStorage } from "../node/node-file-storage"
+import type { NodeFileStorage } from "../node/node-file-storage"
+import { createNodeServices } from "../node/node-services"
 import { buildEpub, type EpubOptions } from "./build-epub"
 
 export interface TestServices extends Services {
@@ -45,34 +45,11 @@ export function createTemporaryDirectory(): string {
   return directory
 }
 
-function rejectMissingService(name: keyof Services): () => Promise<never> {
-  return () => Promise.reject(new Error(`the test needs an override for the service "${name}"`))
-}
-
 /** Real SQLite in memory, real files in a temporary directory, and the fakes. */
 export function createTestServices(overrides: Partial<Services> = {}): TestServices {
   return {
-    translationEngine: new FakeTranslationEngine(),
+    ...createNodeServices(openNodeConnection(), createTemporaryDirectory(), new FakeTranslationEngine()),
     billing: new FakeBilling(),
-    diagnostics: new FakeDiagnostics(),
-    appState: new FakeAppState(),
-    speech: new FakeSpeech({ utteranceDurationMs: null }),
-    database: createDatabase(openNodeConnection()),
-    fileStorage: new NodeFileStorage(createTemporaryDirectory()),
-    downloader: { downloadFile: rejectMissingService("downloader") },
-    documentPicker: {
-      pickDocuments: rejectMissingService("documentPicker"),
-      describeDocument: rejectMissingService("documentPicker"),
-      releaseDocument: async () => undefined,
-    },
-    shareSheet: { shareFile: rejectMissingService("shareSheet") },
-    alerts: { showAlert: rejectMissingService("alerts") },
-    Menu: ({ children }) => children,
-    WebView: () => null,
-    createUuid: randomUUID,
-    computeSha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
-    getDeviceLanguages: () => ["en-US"],
-    fontBaseUrl: null,
     ...overrides,
   } as TestServices
 }
@@ -92,6 +69,13 @@ export function restartTestContext(context: TestContext): Promise<TestContext> {
   return createTestContext(context.services)
 }
 
+/** Writes `bytes` to a file outside the app's storage, as the system picker would offer it. */
+export function createPickedDocument(bytes: Uint8Array, name = "book.epub"): PickedDocument {
+  const path = join(createTemporaryDirectory(), name)
+  fs.writeFileSync(path, bytes)
+  return { uri: pathToFileURL(path).href, name, sizeBytes: bytes.length }
+}
+
 /** Imports an EPUB, given as bytes or as the options of `buildEpub`. */
 export async function importTestBook(
   context: TestContext,
@@ -99,10 +83,7 @@ export async function importTestBook(
   { targetLang = "en" } = {},
 ): Promise<Book> {
   const bytes = ArrayBuffer.isView(epub) ? epub : await buildEpub(epub)
-  const path = join(createTemporaryDirectory(), "book.epub")
-  fs.writeFileSync(path, bytes)
-  const document = { uri: pathToFileURL(path).href, name: "book.epub", sizeBytes: bytes.length }
-  return importBook(context, document, { targetLang })
+  return importBook(context, createPickedDocument(bytes), { targetLang })
 }
 
 /** Starts the translation, and waits until no book can make progress. */

@@ -4,10 +4,15 @@ import { buildEpub, PNG_BYTES } from "@dev/testing/build-epub"
 import { addTranslatedBook } from "@dev/testing/exported-epub"
 import { createDownloadFixture, sendPackage } from "@dev/testing/font-fixtures"
 import { openLibraryDirectory } from "@dev/testing/library-directory"
-import { createPickedDocument } from "@dev/testing/picked-document"
 import { createLibrarySnapshot } from "@dev/testing/process-kill/library-snapshot"
 import { bundleChild, runChildUntilKilled } from "@dev/testing/process-kill/run-child"
-import { createTemporaryDirectory, createTestContext, importTestBook, setPro } from "@dev/testing/test-context"
+import {
+  createPickedDocument,
+  createTemporaryDirectory,
+  createTestContext,
+  importTestBook,
+  setPro,
+} from "@dev/testing/test-context"
 import { expectCountersToMatchRows, getNumberedText, listSegmentBatches } from "@dev/testing/translation-fixtures"
 import fc from "fast-check"
 import { selectSegments } from "@/db/segment-repository"

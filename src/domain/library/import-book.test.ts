@@ -1,7 +1,6 @@
 import { buildEpub, buildXhtml, type EpubOptions, FRENCH_PARAGRAPH, PNG_BYTES } from "@dev/testing/build-epub"
 import { setDeclaredField } from "@dev/testing/damage-zip"
-import { createPickedDocument } from "@dev/testing/picked-document"
-import { createTestContext, importTestBook, listRecordedEvents } from "@dev/testing/test-context"
+import { createPickedDocument, createTestContext, importTestBook, listRecordedEvents } from "@dev/testing/test-context"
 import { listBooks } from "@/db/book-repository"
 import { findPartContent, listChapterParts } from "@/db/chapter-part-repository"
 import { getChapterId, listChapters } from "@/db/chapter-repository"

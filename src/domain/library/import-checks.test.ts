@@ -1,7 +1,6 @@
 import { buildEpub, buildEpubFiles, zipFiles } from "@dev/testing/build-epub"
 import { listStoredFiles } from "@dev/testing/fault-injection"
-import { createPickedDocument } from "@dev/testing/picked-document"
-import { createTestContext, importTestBook } from "@dev/testing/test-context"
+import { createPickedDocument, createTestContext, importTestBook } from "@dev/testing/test-context"
 import { findDuplicateBook, hasLowStorage } from "./import-checks"
 
 test.each([

@@ -1,7 +1,12 @@
 import { buildEpub, FRENCH_PARAGRAPH, PNG_BYTES } from "@dev/testing/build-epub"
 import { injectFaultAtEachOperation, listStoredFiles } from "@dev/testing/fault-injection"
-import { createPickedDocument } from "@dev/testing/picked-document"
-import { createTestContext, importTestBook, restartTestContext, type TestContext } from "@dev/testing/test-context"
+import {
+  createPickedDocument,
+  createTestContext,
+  importTestBook,
+  restartTestContext,
+  type TestContext,
+} from "@dev/testing/test-context"
 import { listBooks } from "@/db/book-repository"
 import { deleteBook } from "./delete-book"
 import { importBook } from "./import-book"

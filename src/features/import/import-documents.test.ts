@@ -1,7 +1,6 @@
 import { buildEpub } from "@dev/testing/build-epub"
-import { createPickedDocument } from "@dev/testing/picked-document"
 import { ScriptedAlerts } from "@dev/testing/scripted-alerts"
-import { createTestContext, importTestBook } from "@dev/testing/test-context"
+import { createPickedDocument, createTestContext, importTestBook } from "@dev/testing/test-context"
 import { listBooks } from "@/db/book-repository"
 import { i18n } from "@/i18n/i18n"
 import { importDocuments } from "./import-documents"

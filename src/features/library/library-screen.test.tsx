@@ -1,8 +1,7 @@
 import { buildEpub } from "@dev/testing/build-epub"
-import { createPickedDocument } from "@dev/testing/picked-document"
 import { startTestApplication } from "@dev/testing/render-application"
 import { ScriptedAlerts } from "@dev/testing/scripted-alerts"
-import { importTestBook } from "@dev/testing/test-context"
+import { createPickedDocument, importTestBook } from "@dev/testing/test-context"
 import { fireEvent, screen } from "expo-router/testing-library"
 
 const WAIT_OPTIONS = { timeout: 60_000 }
