@@ -7,10 +7,11 @@ import { openDevMenu } from "../menu/dev-menu"
 import { AlertHost } from "./browser-alerts"
 import { createPreviewApi } from "./preview-api"
 
-/** Makes the browser's stand-ins for the native switch and the sheet's drag handle look as they do on a phone. */
+/** Makes the switch, the text fields and the sheet's drag handle look as they do on a phone. */
 const STAND_IN_STYLES = `
   div:has(> input[role="switch"]:checked) > div:nth-child(2) { background-color: #faf5ef !important; }
   [data-vaul-handle] { background: #8a817766 !important; }
+  input:not([type="checkbox"]), textarea { outline: none; }
 `
 
 /** Puts the dev menu's button where a phone has its status bar, so that it covers nothing. */

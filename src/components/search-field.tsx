@@ -24,7 +24,7 @@ export function SearchField({ value, onChangeText, placeholder, autoFocus }: Sea
       <Icon name="search" size={20} tone="muted" />
       <TextInput
         className="min-h-11 min-w-0 flex-1"
-        style={{ color: palette.text, fontSize: 16, outlineWidth: 0, outlineStyle: "solid" }}
+        style={{ color: palette.text, fontSize: 16 }}
         role="searchbox"
         aria-label={placeholder}
         value={value}

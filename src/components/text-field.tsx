@@ -25,8 +25,6 @@ export function TextField({ label, errorMessage, style, ...inputProps }: TextFie
             backgroundColor: palette.surface,
             borderColor: errorMessage ? palette.danger : idleBorderColor,
             fontSize: 16,
-            outlineWidth: 0,
-            outlineStyle: "solid",
           },
           style,
         ]}
