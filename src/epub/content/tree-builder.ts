@@ -5,12 +5,14 @@ import { normalizeAttributes } from "./attributes"
 import { confineAttributeUrls } from "./confine-urls"
 import { repairContentModel, selectSwitchBranch } from "./content-model"
 import { type Attributes, type ContentElement, createAnchor, createBlock, isWhitespace } from "./content-tree"
-import { REMOVED_NAMES, VOID_NAMES } from "./element-names"
+import { createNameSet, REMOVED_NAMES, VOID_NAMES } from "./element-names"
 import { type DeclaredEntities, decodeAttributes, decodeText } from "./entities"
 import { createForeignElement, createForeignRoot, type ForeignNamespace, holdsOnlyText } from "./foreign-content"
 import { createHtmlElement, EXCLUDED_DESCENDANTS, getGenericName } from "./html-element"
 
 export const MAX_ELEMENT_DEPTH = 256
+
+const DOCUMENT_STRUCTURE_NAMES = createNameSet("html head body")
 
 /** The state inside one open source element. */
 interface Scope {
@@ -107,7 +109,7 @@ export class TreeBuilder implements Partial<Handler> {
       this.namespaces.add(name)
       this.enterScope(this.appendElement(parent, createForeignRoot(name, attributes)))
       this.scope.namespace = name
-    } else if (name === "html" || name === "head" || name === "body" || (name === "div" && parent.name === "dl")) {
+    } else if (DOCUMENT_STRUCTURE_NAMES.has(name) || (name === "div" && parent.name === "dl")) {
       this.openUnwrappedElement(name, attributes, parent)
     } else {
       this.openHtmlElement(name, attributes, parent)
