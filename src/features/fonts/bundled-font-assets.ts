@@ -1,7 +1,7 @@
-import atkinsonHyperlegibleNext from "assets/fonts/atkinson-hyperlegible-next.zip"
-import ebGaramond from "assets/fonts/eb-garamond.zip"
-import literata from "assets/fonts/literata.zip"
 import { Asset } from "expo-asset"
+import atkinsonHyperlegibleNext from "../../../assets/fonts/atkinson-hyperlegible-next.zip"
+import ebGaramond from "../../../assets/fonts/eb-garamond.zip"
+import literata from "../../../assets/fonts/literata.zip"
 
 const ASSET_MODULES: Record<string, number> = {
   literata,

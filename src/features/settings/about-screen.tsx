@@ -1,4 +1,3 @@
-import appIcon from "assets/icons/icon.png"
 import Constants from "expo-constants"
 import { Image } from "expo-image"
 import { Stack, useRouter } from "expo-router"
@@ -11,6 +10,7 @@ import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { ScrollScreen } from "@/components/scroll-screen"
 import { useRuntime } from "@/store/runtime-context"
+import appIcon from "../../../assets/icons/icon.png"
 import { openLink } from "./open-link"
 
 const GOOGLE_TRANSLATE_URL = "https://translate.google.com"
