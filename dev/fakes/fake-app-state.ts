@@ -2,7 +2,7 @@ import type { AppState } from "@/services/app-state"
 import { createEmitter, type Unsubscribe } from "@/services/subscription"
 import { ConfigurableFake } from "./configurable-fake"
 
-export interface FakeAppStateSettings {
+interface FakeAppStateSettings {
   isForeground: boolean
 }
 

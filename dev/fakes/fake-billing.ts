@@ -2,7 +2,7 @@ import type { Billing, Product, PurchaseOutcome, RestoreOutcome, StoreEntitlemen
 import { createEmitter, type Unsubscribe } from "@/services/subscription"
 import { ConfigurableFake, simulateDelay } from "./configurable-fake"
 
-export interface FakeBillingSettings {
+interface FakeBillingSettings {
   localizedPrice: string
   /** Whether the store account owns Pro. Changing it to false is a refund. */
   isOwned: boolean

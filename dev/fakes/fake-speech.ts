@@ -1,7 +1,7 @@
 import type { Speech, SpeechOptions, Voice } from "@/services/speech"
 import { ConfigurableFake } from "./configurable-fake"
 
-export interface FakeSpeechSettings {
+interface FakeSpeechSettings {
   /** Primary language subtags that have no voice. */
   missingVoices: string[]
   /** The duration of an utterance at rate 1; null waits for `finishUtterance`. */

@@ -37,7 +37,7 @@ async function waitForNextBatch(): Promise<void> {
   while (translationEngine.receivedBatches.at(-1) === lastBatch) await waitForDelay(20)
 }
 
-export async function deleteAllBooks(runtime: Runtime): Promise<void> {
+async function deleteAllBooks(runtime: Runtime): Promise<void> {
   for (const bookId of await listBookIds(runtime.database)) await deleteBook(runtime, bookId)
 }
 

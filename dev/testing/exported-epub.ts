@@ -5,7 +5,7 @@ import { findElements, parseXml, type XmlElement } from "@/epub/package/xml"
 import type { EpubOptions } from "./build-epub"
 import { createTestContext, importTestBook, setPro, type TestContext, translateTestBook } from "./test-context"
 
-export interface ExportedEpub {
+interface ExportedEpub {
   bytes: Uint8Array
   /** In the archive's order. */
   paths: string[]

@@ -43,7 +43,7 @@ class FaultInjector {
   }
 }
 
-export interface FaultScenario<State> {
+interface FaultScenario<State> {
   kind: FaultKind
   /** Runs without faults, on a fresh context. */
   prepare: (context: TestContext) => Promise<State>

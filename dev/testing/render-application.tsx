@@ -6,7 +6,7 @@ import { type Application, startApplication } from "@/features/shell/start-appli
 import type { Services } from "@/services/services"
 import { createTestServices, type TestContext } from "./test-context"
 
-export interface TestApplication {
+interface TestApplication {
   /** Accepted by `importTestBook` and the other helpers of test-context.ts. */
   context: TestContext
   /** Renders the app's real routes. Jest's timers are fake from here on, so prepare books first. */

@@ -1,7 +1,7 @@
 import type { DocumentPart, PartContent } from "@/epub/content/content-types"
 import type { SqlConnection } from "@/services/database"
 
-export interface ChapterPart {
+interface ChapterPart {
   partIndex: number
   firstSegmentOrder: number
   segmentCount: number

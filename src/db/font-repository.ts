@@ -1,6 +1,6 @@
 import type { SqlConnection } from "@/services/database"
 
-export interface DownloadedFont {
+interface DownloadedFont {
   id: string
   /** The directory that holds the faces and the licence. */
   localPath: string

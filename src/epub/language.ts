@@ -1,4 +1,4 @@
-export type TextDirection = "ltr" | "rtl"
+type TextDirection = "ltr" | "rtl"
 
 const RTL_LANGUAGES = new Set(["ar", "arc", "ckb", "dv", "fa", "he", "iw", "ps", "sd", "syr", "ug", "ur", "yi"])
 const RTL_SCRIPTS = new Set(["adlm", "arab", "hebr", "nkoo", "syrc", "thaa"])

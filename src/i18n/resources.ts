@@ -9,7 +9,7 @@ import pt from "./locales/pt"
 
 export const LOCALES = { en, de, es, fr, it, pt, ja, ko }
 
-export type InterfaceLanguage = keyof typeof LOCALES
+type InterfaceLanguage = keyof typeof LOCALES
 
 export const INTERFACE_LANGUAGES = Object.keys(LOCALES) as InterfaceLanguage[]
 

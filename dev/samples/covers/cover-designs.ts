@@ -1,6 +1,6 @@
 import type { SampleId } from "../sample-types"
 
-export interface CoverDesign {
+interface CoverDesign {
   backgroundColor: string
   textColor: string
   accentColor: string

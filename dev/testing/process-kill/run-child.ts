@@ -5,7 +5,7 @@ import { createInterface } from "node:readline"
 import { build } from "esbuild"
 import type { ChildMessage, ChildOptions } from "./child-main"
 
-export interface ChildResult {
+interface ChildResult {
   operationCount: number
   /** The segments that the child announced as stored. */
   finishedSegmentIds: string[]

@@ -19,7 +19,7 @@ import { isExportable } from "./export-records"
 import { getExportFileName } from "./export-title"
 import { writeBookFile } from "./write-book-file"
 
-export interface ExportOptions {
+interface ExportOptions {
   bookId: string
   mode: ReadingMode
   /** From 0 to 1. */

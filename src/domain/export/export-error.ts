@@ -1,6 +1,6 @@
 import type { StorageErrorCode } from "../storage-errors"
 
-export type ExportErrorCode = StorageErrorCode | "cancelled" | "not_translated" | "file_missing"
+type ExportErrorCode = StorageErrorCode | "cancelled" | "not_translated" | "file_missing"
 
 export class ExportError extends Error {
   constructor(

@@ -24,7 +24,7 @@ export class FontDownloadError extends Error {
   }
 }
 
-export interface FontDownloadOptions {
+interface FontDownloadOptions {
   /** From 0 to 1. A retry starts at 0 again. */
   onProgress?: (progress: number) => void
   signal?: AbortSignal

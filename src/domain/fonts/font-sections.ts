@@ -1,7 +1,7 @@
 import type { Font } from "./font-catalog"
 import { FONT_SCRIPTS, type FontScript, getFontScript } from "./font-scripts"
 
-export interface FontSection {
+interface FontSection {
   script: FontScript
   fonts: Font[]
 }

@@ -1,7 +1,7 @@
 import { EpubError, type EpubErrorCode, type LimitName } from "@/epub/epub-error"
 import { getStorageErrorCode, type StorageErrorCode } from "../storage-errors"
 
-export type ImportErrorCode = EpubErrorCode | StorageErrorCode
+type ImportErrorCode = EpubErrorCode | StorageErrorCode
 
 export class ImportError extends Error {
   readonly code: ImportErrorCode

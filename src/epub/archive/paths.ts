@@ -1,6 +1,6 @@
 const URL_SCHEME_PATTERN = /^(?:[a-z][a-z\d+.-]*:|\/\/)/i
 
-export interface ResolvedHref {
+interface ResolvedHref {
   /** Decoded, from the root of the publication. */
   path: string
   fragment: string | null

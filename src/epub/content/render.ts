@@ -11,10 +11,7 @@ export interface RenderOptions {
   output: "reader" | "export"
 }
 
-export type RenderableSegment = Pick<
-  ExtractedSegment,
-  "order" | "startOffset" | "endOffset" | "originalHtml" | "markup"
-> &
+type RenderableSegment = Pick<ExtractedSegment, "order" | "startOffset" | "endOffset" | "originalHtml" | "markup"> &
   SegmentTranslation & { state: string }
 
 const EXPORT_TRANSLATION_STYLE = ' style="display:block;margin:0.25em 0 0.6em;opacity:0.6"'

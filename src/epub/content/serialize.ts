@@ -21,7 +21,7 @@ export function escapeAttribute(value: string): string {
 }
 
 /** Each attribute is preceded by a space. */
-export function serializeAttributes(attributes: Attributes): string {
+function serializeAttributes(attributes: Attributes): string {
   let html = ""
   for (const name in attributes) html += ` ${name}="${escapeAttribute(attributes[name] ?? "")}"`
   return html

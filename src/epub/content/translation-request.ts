@@ -8,14 +8,14 @@ import { type Insertion, reattachPlaceholders, type SeparatedText, separatePlace
 import { type Section, splitIntoSections } from "./sections"
 import { splitIntoChunks } from "./sentence-chunks"
 
-export interface TranslationRequestOptions {
+interface TranslationRequestOptions {
   sourceLang: string
   targetLang: string
   /** Pass the same array for every segment: its compiled form is cached. */
   glossary: readonly GlossaryTerm[]
 }
 
-export interface TranslationRequest<Result = string | null> {
+interface TranslationRequest<Result = string | null> {
   /** What the engine receives. Empty if glossary terms are the only words. */
   texts: string[]
   /** Takes the translation of each of `texts`, and returns the text to store. */

@@ -2,7 +2,7 @@ import { type Archive, type ArchiveEntry, findReferencedEntry } from "../archive
 import { resolveHref } from "../archive/paths"
 import { createRelativeHref, encodeFragment } from "./output-paths"
 
-export interface LinkTarget {
+interface LinkTarget {
   /** The path that the document is written to. */
   path: string
   fragment: string | null

@@ -4,7 +4,7 @@ import type { IconName } from "@/components/icon"
 import type { Book } from "@/db/book-repository"
 import type { PairProblem } from "./translation-state"
 
-export interface TranslationSummary {
+interface TranslationSummary {
   title: string
   message: string
   tone: Tone

@@ -5,7 +5,7 @@ import type { Font } from "@/domain/fonts/font-catalog"
 import type { Runtime } from "@/domain/runtime"
 import { queryKeys } from "@/store/query-keys"
 
-export type FontDownload =
+type FontDownload =
   | { state: "downloading"; progress: number; controller: AbortController }
   | { state: "failed"; errorCode: FontDownloadErrorCode }
 

@@ -10,7 +10,7 @@ import type { AlertButton } from "@/services/alerts"
 import type { PickedDocument } from "@/services/document-picker"
 import { describeImportFailures, type ImportFailure } from "./import-messages"
 
-export interface ImportFlow {
+interface ImportFlow {
   runtime: Runtime
   t: TFunction
   formatFileSize: (sizeBytes: number) => string

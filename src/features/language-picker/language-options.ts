@@ -1,6 +1,6 @@
 import { matchesQuery } from "@/features/common/matches-query"
 
-export interface LanguageOption {
+interface LanguageOption {
   tag: string
   /** In the interface language. */
   name: string

@@ -6,7 +6,7 @@ export interface EnginePair {
   targetTag: string
 }
 
-export interface InstallationPoller {
+interface InstallationPoller {
   /** Starts polling a missing pair, or reports one that was missing and is now installed. */
   recordStatus(pair: EnginePair, isInstalled: boolean): void
   onInstalled: (listener: () => void) => Unsubscribe

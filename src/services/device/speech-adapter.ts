@@ -5,13 +5,13 @@ export interface RankedVoice extends Voice {
   quality: number
 }
 
-export interface UtteranceOptions extends SpeechOptions {
+interface UtteranceOptions extends SpeechOptions {
   onDone: () => void
   onStopped: () => void
   onError: (error: Error) => void
 }
 
-export interface Synthesizer {
+interface Synthesizer {
   maxInputLength: number
   listOfflineVoices(): Promise<RankedVoice[]>
   startUtterance(text: string, options: UtteranceOptions): void
