@@ -9,6 +9,10 @@ export class FakeDiagnostics implements Diagnostics {
     this.events.push(event)
   }
 
+  discardQueuedEvents(): void {
+    this.events.length = 0
+  }
+
   onUncaughtError(listener: (error: unknown) => void): Unsubscribe {
     return this.uncaughtErrors.subscribe(listener)
   }

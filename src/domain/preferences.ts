@@ -38,11 +38,13 @@ export async function loadPreferences({ database }: Pick<DomainContext, "databas
   return preferencesSchema.parse(await listPreferenceValues(database))
 }
 
-export function savePreferences(
-  { database }: Pick<DomainContext, "database">,
+/** Opting out of diagnostics also discards the events that are waiting to be sent. */
+export async function savePreferences(
+  { database, diagnostics }: Pick<DomainContext, "database" | "diagnostics">,
   changes: Partial<Preferences>,
 ): Promise<void> {
-  return database.runTransaction(async (transaction) => {
+  await database.runTransaction(async (transaction) => {
     for (const [name, value] of Object.entries(changes)) await savePreferenceValue(transaction, name, value)
   })
+  if (changes.isDiagnosticsEnabled === false) diagnostics.discardQueuedEvents()
 }

@@ -27,6 +27,8 @@ export type DiagnosticEvent =
 export interface Diagnostics {
   /** Never throws, and never delays the caller. */
   recordEvent(event: DiagnosticEvent): void
+  /** Drops the events that were recorded but not sent yet. */
+  discardQueuedEvents(): void
   /** Fires for each error that reaches the global handler. The error itself is never sent. */
   onUncaughtError(listener: (error: unknown) => void): Unsubscribe
 }

@@ -20,6 +20,15 @@ test("sends neither events nor crash reports after an opt-out", async () => {
   expect(await listRecordedEvents(context)).toEqual([])
 })
 
+test("discards the events that were recorded before an opt-out", async () => {
+  const context = await createTestContext()
+  context.diagnostics.recordEvent({ name: "book_imported" })
+
+  await savePreferences(context, { isDiagnosticsEnabled: false })
+
+  expect(await listRecordedEvents(context)).toEqual([])
+})
+
 test("sends nothing when the preference cannot be read", async () => {
   const context = await createTestContext()
   await context.database.executeScript("DROP TABLE preferences")

@@ -11,6 +11,7 @@ export function applyOptOut(context: Pick<DomainContext, "database" | "diagnosti
         // An unreadable preference may be an opt-out, so the event is dropped.
         .catch(() => undefined)
     },
+    discardQueuedEvents: () => context.diagnostics.discardQueuedEvents(),
     onUncaughtError: (listener) => context.diagnostics.onUncaughtError(listener),
   }
 }

@@ -39,6 +39,14 @@ it("sends each event once, with the platform and version only, on entering the b
   expect(listRequestBodies()).toEqual([{ platform: "ios", appVersion: "1.0.0", events: [{ name: "book_imported" }] }])
 })
 
+it("does not send discarded events", () => {
+  const { diagnostics, appState } = createSubject()
+  diagnostics.recordEvent({ name: "book_imported" })
+  diagnostics.discardQueuedEvents()
+  appState.configure({ isForeground: false })
+  expect(fetch).not.toHaveBeenCalled()
+})
+
 it("sends a crash report immediately", () => {
   createSubject().diagnostics.recordEvent(CRASH_EVENT)
   expect(listRequestBodies()[0].events).toEqual([CRASH_EVENT])

@@ -48,6 +48,9 @@ export function createHttpDiagnostics({ url, build, appState, errorUtils }: Http
       queuedEvents.push(event)
       if (event.name === "crash") sendQueuedEvents()
     },
+    discardQueuedEvents() {
+      queuedEvents.length = 0
+    },
     onUncaughtError: uncaughtErrors.subscribe,
   }
 }
