@@ -12,7 +12,7 @@ export function openNodeConnection(filePath?: string): NodeSqlConnection {
   database.exec("PRAGMA locking_mode = EXCLUSIVE")
   return {
     executeScript: async (sql) => database.exec(sql),
-    runStatement: async (sql, parameters = []) => ({ changeCount: database.run(sql, [...parameters]).changes }),
+    runStatement: async (sql, parameters = []) => void database.run(sql, [...parameters]),
     getRows: async <Row>(sql: string, parameters: readonly (string | number | null)[] = []) =>
       database.all(sql, [...parameters]) as Row[],
     close: () => database.close(),

@@ -5,7 +5,7 @@ export type SqlParameters = readonly (string | number | null)[]
 export interface SqlConnection {
   /** Runs one or more statements without parameters. */
   executeScript(sql: string): Promise<void>
-  runStatement(sql: string, parameters?: SqlParameters): Promise<{ changeCount: number }>
+  runStatement(sql: string, parameters?: SqlParameters): Promise<void>
   getRows<Row>(sql: string, parameters?: SqlParameters): Promise<Row[]>
 }
 

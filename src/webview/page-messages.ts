@@ -9,8 +9,6 @@ const locationSchema = z.object({
   position: positionSchema,
   /** Where the page begins, and where the next one does; null on the last page of the part. */
   bounds: z.object({ start: positionSchema, end: positionSchema.nullable() }),
-  /** The first and last passage with text on the page; null on a page without text. */
-  visibleRange: z.object({ firstOrder: z.int(), lastOrder: z.int() }).nullable(),
   /** The index of the page, and the page count, within what this part holds of the current section. */
   sectionPageIndex: z.int(),
   sectionPageCount: z.int(),

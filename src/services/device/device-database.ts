@@ -8,8 +8,7 @@ export async function openDeviceDatabase(): Promise<Database> {
   return createDatabase({
     executeScript: (sql) => connection.execAsync(sql),
     async runStatement(sql, parameters = []) {
-      const { changes } = await connection.runAsync(sql, [...parameters])
-      return { changeCount: changes }
+      await connection.runAsync(sql, [...parameters])
     },
     getRows: (sql, parameters = []) => connection.getAllAsync(sql, [...parameters]),
   })

@@ -23,7 +23,6 @@ export function describeLocation(
       start: getPosition(pageMap.findAnchor(pageIndex)),
       end: hasNextPage ? getPosition(pageMap.findAnchor(pageIndex + 1)) : null,
     },
-    visibleRange: pageMap.findVisibleRange(pageIndex),
     sectionPageIndex: pageIndex - firstPage,
     sectionPageCount: Math.max(section.lastPage, pageIndex) - firstPage + 1,
     partPageCount: pageMap.pageCount,

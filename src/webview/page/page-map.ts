@@ -89,10 +89,10 @@ export class PageMap {
     return { segmentOrder: span.segmentOrder, characterOffset, element }
   }
 
-  findVisibleRange(pageIndex: number): { firstOrder: number; lastOrder: number } | null {
-    const spans = this.passageSpans.filter(({ firstPage, lastPage }) => firstPage <= pageIndex && pageIndex <= lastPage)
-    const [first, last] = [spans[0], spans.at(-1)]
-    return first && last ? { firstOrder: first.segmentOrder, lastOrder: last.segmentOrder } : null
+  /** The first passage with text on `pageIndex`. */
+  findFirstSegmentOrder(pageIndex: number): number | undefined {
+    const span = this.passageSpans.find(({ firstPage, lastPage }) => firstPage <= pageIndex && pageIndex <= lastPage)
+    return span?.segmentOrder
   }
 
   /** The pages of the section that contains `segmentOrder`, as far as this part holds it. */

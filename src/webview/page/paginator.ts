@@ -127,7 +127,7 @@ export class Paginator {
     for (const { partIndex, segmentOrder, html } of updates) this.cache.queueUpdate(partIndex, segmentOrder, html)
     const { view } = this
     if (!view) return
-    const firstOrder = view.getPageMap().findVisibleRange(this.pageIndex)?.firstOrder ?? this.anchor.segmentOrder
+    const firstOrder = view.getPageMap().findFirstSegmentOrder(this.pageIndex) ?? this.anchor.segmentOrder
     if (!view.applyUpdates(firstOrder)) return this.scheduleAdjacentViews()
 
     this.hideAdjacentViews()

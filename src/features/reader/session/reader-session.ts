@@ -184,7 +184,7 @@ export class ReaderSession {
   }
 
   private recordLocation(pageLocation: PageLocation): void {
-    const { partIndex, position, bounds, visibleRange, cause, isLastPage } = pageLocation
+    const { partIndex, position, bounds, cause, isLastPage } = pageLocation
     const part = getPart(this.outline, partIndex)
     const location = { spineIndex: part.spineIndex, ...position }
     const sectionIndex = findSectionIndex(this.outline, location)
@@ -193,7 +193,6 @@ export class ReaderSession {
       location,
       partIndex,
       bounds,
-      visibleRange,
       cause,
       progress: isLastPage ? 1 : this.partProvider.getProgress(part, position),
       entryOrder: this.outline.sections[sectionIndex]?.entryOrder ?? null,

@@ -10,9 +10,7 @@ export type ReaderSheet = "contents" | "appearance" | "note" | "search" | "bookm
 /** What lies over the text. One value makes two open sheets impossible. */
 export type ReaderOverlay = "none" | "controls" | "actions" | "finished" | ReaderSheet
 
-export interface CurrentPage
-  extends PageIndicator,
-    Pick<PageLocation, "partIndex" | "bounds" | "visibleRange" | "cause"> {
+export interface CurrentPage extends PageIndicator, Pick<PageLocation, "partIndex" | "bounds" | "cause"> {
   location: BookLocation
   /** From 0 to 1, weighted by text length. */
   progress: number
