@@ -1,11 +1,10 @@
 import { createTestContext } from "@dev/testing/test-context"
-import { createInstance } from "i18next"
 import { listFonts } from "@/domain/fonts/font-catalog"
-import fontsText from "@/i18n/locales/en/fonts.json"
+import { i18n } from "@/i18n/i18n"
 import { createListItems } from "./font-list-items"
 
-async function searchFonts(query: string) {
-  const t = await createInstance().init({ lng: "en", resources: { en: { translation: { fonts: fontsText } } } })
+async function searchFonts(query: string, language = "en") {
+  const t = i18n.getFixedT(language)
   return createListItems(await listFonts(await createTestContext()), ["en"], query, t).map((item) => item.key)
 }
 
@@ -19,6 +18,10 @@ test("finds a family by the words of its name, in any case and order", async () 
 
 test("finds families by script", async () => {
   expect(await searchFonts("hebrew")).toEqual(expect.arrayContaining(["assistant", "heebo"]))
+})
+
+test("ignores accents", async () => {
+  expect(await searchFonts("hebreu", "fr")).toContain("heebo")
 })
 
 test("finds no sans-serif family for the query serif", async () => {
