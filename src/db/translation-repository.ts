@@ -32,13 +32,15 @@ export function listPendingSegments(connection: SqlConnection, bookId: string, l
   )
 }
 
-export async function listFailedSegmentIds(connection: SqlConnection, bookId: string): Promise<string[]> {
-  const rows = await connection.getRows<{ id: string }>(
-    `SELECT id FROM segments
+export function listFailedSegments(
+  connection: SqlConnection,
+  bookId: string,
+): Promise<Pick<Segment, "id" | "chapterId" | "order">[]> {
+  return connection.getRows(
+    `SELECT id, chapter_id AS chapterId, segment_order AS "order" FROM segments
      WHERE chapter_id IN (SELECT id FROM chapters WHERE book_id = ? AND error_count > 0) AND state = 'error'`,
     [bookId],
   )
-  return rows.map((row) => row.id)
 }
 
 export async function sumPendingTextLength(connection: SqlConnection, bookId: string): Promise<number> {

@@ -1,8 +1,12 @@
-import { type UseQueryResult, useQuery } from "@tanstack/react-query"
+import { keepPreviousData, type UseQueryResult, useQuery } from "@tanstack/react-query"
 import { type Book, listBooks } from "@/db/book-repository"
 import { type Chapter, listChapters } from "@/db/chapter-repository"
+import { listNavigationEntries, type NavigationEntry } from "@/db/navigation-repository"
 import { queryKeys } from "./query-keys"
 import { useRuntime } from "./runtime-context"
+
+/** A book can have thousands of entries, so a running job refreshes them this many times and not per batch. */
+const NAVIGATION_REFRESH_COUNT = 20
 
 function useBookSelection<Selection>(select: (books: Book[]) => Selection): UseQueryResult<Selection> {
   const { database, translationQueue } = useRuntime()
@@ -30,5 +34,21 @@ export function useChapters(bookId: string): UseQueryResult<Chapter[]> {
   return useQuery({
     queryKey: [...queryKeys.getBookKey(bookId), "chapters"],
     queryFn: () => listChapters(database, bookId),
+  })
+}
+
+export function useBookNavigation({
+  id,
+  status,
+  translationRevision,
+  progress,
+}: Book): UseQueryResult<NavigationEntry[]> {
+  const { database } = useRuntime()
+  return useQuery({
+    queryKey: ["navigationEntries", id, status, translationRevision, Math.ceil(progress * NAVIGATION_REFRESH_COUNT)],
+    queryFn: () => listNavigationEntries(database, id),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
   })
 }

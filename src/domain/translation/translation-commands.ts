@@ -1,7 +1,7 @@
 import { type Book, type BookStatus, findBook } from "@/db/book-repository"
 import {
   discardTranslations,
-  listFailedSegmentIds,
+  listFailedSegments,
   markFailedLabelsPending,
   saveSegmentChanges,
 } from "@/db/translation-repository"
@@ -65,7 +65,7 @@ export function retranslateBook(context: TranslationContext, bookId: string): Pr
 export async function retryFailedSegments(context: TranslationContext, bookId: string): Promise<void> {
   let segmentIds: string[] = []
   await queueBook(context, bookId, async (_book, transaction, queuedState) => {
-    segmentIds = await listFailedSegmentIds(transaction, bookId)
+    segmentIds = (await listFailedSegments(transaction, bookId)).map(({ id }) => id)
     await markSegmentsPending(transaction, bookId, segmentIds)
     await markFailedLabelsPending(transaction, bookId)
     return queuedState

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next"
 import { AppText } from "@/components/app-text"
 import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
+import { Notice } from "@/components/notice"
 import { Touchable } from "@/components/touchable"
 import type { Book } from "@/db/book-repository"
 import { ExportHistory } from "@/features/export/export-history"
 import { useFormatters } from "@/i18n/use-formatters"
-import { Notice } from "./notice"
 
 /** About three lines on a phone. */
 const COLLAPSED_DESCRIPTION_LENGTH = 140

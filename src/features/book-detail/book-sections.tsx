@@ -5,14 +5,14 @@ import { View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/button"
 import { GroupHeading } from "@/components/list-group"
+import { Notice } from "@/components/notice"
 import type { Book } from "@/db/book-repository"
 import { MAX_CONTENT_WIDTH } from "@/design/layout"
 import { canReadBook } from "@/features/library/book-rules"
-import { useChapters } from "@/store/book-queries"
 import { BookInformation } from "./book-information"
 import { ChapterRow } from "./chapter-row"
-import { Notice } from "./notice"
 import { TranslationCard } from "./translation-card"
+import { useChapterProgress } from "./use-chapter-progress"
 
 /** How far the translation card reaches up into the hero. */
 export const HERO_OVERLAP = 32
@@ -38,14 +38,12 @@ interface BookSectionsProps {
 export function BookSections({ book, hero, onScroll }: BookSectionsProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const { data: spineChapters = [], isError, refetch } = useChapters(book.id)
-  // A cover page or a plate has nothing to translate.
-  const chapters = spineChapters.filter((chapter) => chapter.segmentCount > 0)
+  const { chapters, isError, refetch } = useChapterProgress(book)
   const canRead = canReadBook(book)
   return (
     <FlashList
       data={chapters}
-      keyExtractor={(chapter) => chapter.id}
+      keyExtractor={({ spineIndex, segmentOrder }) => `${spineIndex}:${segmentOrder}`}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={{ paddingBottom: insets.bottom + 32 }}
       keyboardShouldPersistTaps="handled"
@@ -61,7 +59,7 @@ export function BookSections({ book, hero, onScroll }: BookSectionsProps): React
             )}
             {isError && (
               <Notice title={t("bookDetail.chapters.loadError")} message={t("common.error.message")}>
-                <Button variant="outlined" label={t("common.retry")} onPress={() => void refetch()} />
+                <Button variant="outlined" label={t("common.retry")} onPress={refetch} />
               </Notice>
             )}
           </View>
@@ -69,7 +67,13 @@ export function BookSections({ book, hero, onScroll }: BookSectionsProps): React
       }
       renderItem={({ item: chapter, index }) => (
         <View style={COLUMN_STYLE}>
-          <ChapterRow chapter={chapter} index={index} isLast={index === chapters.length - 1} canRead={canRead} />
+          <ChapterRow
+            bookId={book.id}
+            chapter={chapter}
+            index={index}
+            isLast={index === chapters.length - 1}
+            canRead={canRead}
+          />
         </View>
       )}
     />

@@ -5,26 +5,27 @@ import { AppText } from "@/components/app-text"
 import { Icon } from "@/components/icon"
 import { ProgressRing } from "@/components/progress-ring"
 import { Touchable } from "@/components/touchable"
-import type { Chapter } from "@/db/chapter-repository"
 import { usePalette } from "@/design/palette-context"
 import { openReader } from "@/features/library/book-navigation"
 import { useFormatters } from "@/i18n/use-formatters"
+import type { ChapterProgress } from "./chapter-progress"
 
 const CARD_RADIUS = 24
 
 interface ChapterRowProps {
-  chapter: Chapter
+  bookId: string
+  chapter: ChapterProgress
   index: number
   isLast: boolean
   canRead: boolean
 }
 
 /** The rows are recycled, so each draws its own part of the card around them. */
-export function ChapterRow({ chapter, index, isLast, canRead }: ChapterRowProps): ReactNode {
+export function ChapterRow({ bookId, chapter, index, isLast, canRead }: ChapterRowProps): ReactNode {
   const { t } = useTranslation()
   const palette = usePalette()
   const { formatPercent } = useFormatters()
-  const title = chapter.translatedTitle ?? chapter.title ?? t("bookDetail.chapters.untitled", { position: index + 1 })
+  const title = chapter.title ?? t("bookDetail.chapters.untitled", { position: index + 1 })
   const progress = chapter.translatedCount / chapter.segmentCount
   const failureText = chapter.errorCount > 0 ? t("bookDetail.failedPassages", { count: chapter.errorCount }) : null
   const progressText = t("bookDetail.chapters.progress", { percent: formatPercent(progress) })
@@ -41,7 +42,7 @@ export function ChapterRow({ chapter, index, isLast, canRead }: ChapterRowProps)
         style={styles.row}
         aria-label={[title, progressText, failureText].filter(Boolean).join(", ")}
         disabled={!canRead}
-        onPress={() => openReader(chapter.bookId, chapter.spineIndex)}
+        onPress={() => openReader(bookId, chapter)}
       >
         <View style={styles.text}>
           <AppText style={styles.title} numberOfLines={2}>

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Button } from "@/components/button"
+import { Notice } from "@/components/notice"
 import { ProgressBar } from "@/components/progress-bar"
 import { usePalette } from "@/design/palette-context"
 import { useFormatters } from "@/i18n/use-formatters"
 import { useIsPro } from "@/store/entitlement-queries"
 import { ExportAllowance } from "./export-allowance"
-import { ExportNotice } from "./export-notice"
 import { useFreeExportsLeft } from "./export-queries"
 import type { ExportState } from "./use-export-task"
 
@@ -52,7 +52,8 @@ export function ExportActions({ state, onStart, onCancel }: ExportActionsProps):
     const cause = t(`export.error.${state.errorCode}`)
     return (
       <View className="gap-3">
-        <ExportNotice
+        <Notice
+          isAlert
           tone="danger"
           title={t("export.error.title")}
           message={isPro ? cause : `${cause} ${t("export.error.notCounted")}`}

@@ -1,15 +1,12 @@
 import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { AccessibilityInfo, View } from "react-native"
-import { AppText } from "@/components/app-text"
-import type { BadgeTone } from "@/components/badge"
 import { Button } from "@/components/button"
-import { Icon, type IconName } from "@/components/icon"
-import { usePalette } from "@/design/palette-context"
-import { applyOpacity } from "@/design/palettes"
+import type { IconName } from "@/components/icon"
+import { Notice, type NoticeTone } from "@/components/notice"
 import { type Checkout, type CheckoutNotice, useCheckout } from "./use-checkout"
 
-const NOTICE_STYLES: Record<CheckoutNotice, { icon: IconName; tone: BadgeTone }> = {
+const NOTICE_STYLES: Record<CheckoutNotice, { icon: IconName; tone: NoticeTone }> = {
   cancelled: { icon: "info-outline", tone: "muted" },
   nothing_to_restore: { icon: "info-outline", tone: "muted" },
   pending: { icon: "schedule", tone: "warning" },
@@ -17,22 +14,13 @@ const NOTICE_STYLES: Record<CheckoutNotice, { icon: IconName; tone: BadgeTone }>
   store_unreachable: { icon: "cloud-off", tone: "danger" },
 }
 
-function Notice({ notice }: { notice: CheckoutNotice }): ReactNode {
+function CheckoutResult({ notice }: { notice: CheckoutNotice }): ReactNode {
   const { t } = useTranslation()
-  const palette = usePalette()
-  const { icon, tone } = NOTICE_STYLES[notice]
   const message = t(`paywall.notice.${notice}`)
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message])
   return (
-    <View
-      role="alert"
-      className="mb-3 flex-row items-center gap-2.5 rounded-2xl px-3.5 py-2.5"
-      style={{ backgroundColor: applyOpacity(palette[tone], 0.1) }}
-    >
-      <Icon name={icon} size={20} tone={tone} />
-      <AppText className="flex-1" variant="small" tone={tone} weight="500" maxFontSizeMultiplier={1.3}>
-        {message}
-      </AppText>
+    <View className="mb-3">
+      <Notice {...NOTICE_STYLES[notice]} message={message} isAlert />
     </View>
   )
 }
@@ -57,7 +45,7 @@ export function CheckoutPanel(): ReactNode {
   const checkout = useCheckout()
   return (
     <>
-      {checkout.notice && <Notice notice={checkout.notice} />}
+      {checkout.notice && <CheckoutResult notice={checkout.notice} />}
       <BuyButton checkout={checkout} />
       <Button
         variant="text"

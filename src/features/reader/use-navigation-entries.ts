@@ -1,21 +1,10 @@
-import { keepPreviousData, type UseQueryResult, useQuery } from "@tanstack/react-query"
-import { listNavigationEntries, type NavigationEntry } from "@/db/navigation-repository"
-import { useRuntime } from "@/store/runtime-context"
+import type { UseQueryResult } from "@tanstack/react-query"
+import type { NavigationEntry } from "@/db/navigation-repository"
+import { useBookNavigation } from "@/store/book-queries"
 import { useReaderBook, useReaderState } from "./reader-context"
 
-/** A book can have thousands of entries, so a running job refreshes them this many times and not per batch. */
-const REFRESH_COUNT = 20
-
 export function useNavigationEntries(): UseQueryResult<NavigationEntry[]> {
-  const { database } = useRuntime()
-  const { id, status, translationRevision, progress } = useReaderBook()
-  return useQuery({
-    queryKey: ["navigationEntries", id, status, translationRevision, Math.ceil(progress * REFRESH_COUNT)],
-    queryFn: () => listNavigationEntries(database, id),
-    placeholderData: keepPreviousData,
-    staleTime: Infinity,
-    gcTime: 0,
-  })
+  return useBookNavigation(useReaderBook())
 }
 
 export function getEntryTitle(entry: NavigationEntry): string {
