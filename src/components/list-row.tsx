@@ -36,11 +36,11 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} size={22} tone={isDestructive ? "danger" : "accent"} />}
       <View className="shrink grow">
-        <AppText weight="600" tone={isDestructive ? "danger" : "text"}>
+        <AppText className="text-left" weight="600" tone={isDestructive ? "danger" : "text"}>
           {title}
         </AppText>
         {detail && (
-          <AppText variant="small" tone="muted">
+          <AppText className="text-left" variant="small" tone="muted">
             {detail}
           </AppText>
         )}

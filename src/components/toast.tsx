@@ -10,6 +10,9 @@ import { AppText } from "./app-text"
 
 const TOAST_DURATION_MS = 2800
 
+/** Leaves the back button and the header's actions reachable. */
+const HEADER_CLEARANCE = 72
+
 type ToastTone = "success" | "danger" | "accent"
 
 const useToast = create<{ toast: { message: string; tone: ToastTone } | null }>(() => ({ toast: null }))
@@ -42,7 +45,7 @@ export function ToastHost(): ReactNode {
     <Overlay>
       <View
         className="absolute z-[3000] w-[92%] max-w-[460px] self-center"
-        style={{ top: Math.max(16, insets.top + 8) }}
+        style={{ top: insets.top + HEADER_CLEARANCE }}
       >
         <Animated.View entering={FadeInUp.duration(260)}>
           <Pressable
