@@ -1,4 +1,6 @@
 import fs from "node:fs"
+import { tmpdir } from "node:os"
+import { dirname, join } from "node:path"
 import { FakeBilling } from "@dev/fakes/fake-billing"
 import { buildEpub, PNG_BYTES } from "@dev/testing/build-epub"
 import { addTranslatedBook } from "@dev/testing/exported-epub"
@@ -41,6 +43,14 @@ const TASK_PARAMETERS = {
   "font download": async (context) => ({ font: (await createDownloadFixture([sendPackage], context)).font }),
 }
 
+let scriptPath
+
+beforeAll(async () => {
+  scriptPath = await bundleChild(fs.mkdtempSync(join(tmpdir(), "twinleaf-test-")))
+})
+
+afterAll(() => fs.rmSync(dirname(scriptPath), { recursive: true }))
+
 /** Launches the app on `directory`, lets it finish the queued translations, and runs `operation`. */
 async function withLaunchedApp({ directory, isPro }, operation) {
   const { connection, ...storage } = openLibraryDirectory(directory)
@@ -60,7 +70,6 @@ async function prepareTask(name) {
     await addTranslatedBook(context)
     return { name, ...(await TASK_PARAMETERS[name](context)) }
   })
-  const scriptPath = await bundleChild(createTemporaryDirectory())
 
   async function runOnCopy(killIndex) {
     const copy = { ...library, directory: createTemporaryDirectory() }

@@ -5,6 +5,9 @@ import { createInterface } from "node:readline"
 import { build } from "esbuild"
 import type { ChildMessage, ChildOptions } from "./child-main"
 
+/** The child ends before optimized code would pay for its compilation. */
+const NODE_FLAGS = ["--no-opt", "--liftoff-only"]
+
 interface ChildResult {
   operationCount: number
   /** The segments that the child announced as stored. */
@@ -29,7 +32,9 @@ export async function bundleChild(outputDirectory: string): Promise<string> {
 
 /** Runs a task in a child process, and ends that with SIGKILL at `killIndex`, or else after the task. */
 export async function runChildUntilKilled(scriptPath: string, options: ChildOptions): Promise<ChildResult> {
-  const child = spawn(process.execPath, [scriptPath, JSON.stringify(options)], { stdio: ["ignore", "pipe", "inherit"] })
+  const child = spawn(process.execPath, [...NODE_FLAGS, scriptPath, JSON.stringify(options)], {
+    stdio: ["ignore", "pipe", "inherit"],
+  })
   const exit = once(child, "close")
   const result: ChildResult = { operationCount: 0, finishedSegmentIds: [] }
   for await (const line of createInterface({ input: child.stdout })) {
