@@ -3,8 +3,10 @@ import { zipFiles } from "@dev/testing/build-epub"
 import { setDeclaredField } from "@dev/testing/damage-zip"
 import { openTestArchive } from "@dev/testing/open-epub"
 import { createTimeSlicer } from "../time-slicing"
-import { readEntryHeader, readEntryText, readStylesheetText, streamEntryBlocks } from "./read-entry"
+import { readEntryBytes, readEntryHeader, readEntryText, readStylesheetText, streamEntryBlocks } from "./read-entry"
+import { LOCAL_HEADER } from "./zip-format"
 
+const DATA_OFFSET = LOCAL_HEADER.size + "entry".length
 const yieldIfDue = createTimeSlicer()
 
 async function openEntry(content: string | Uint8Array, damageArchive = (bytes: Uint8Array) => bytes) {
@@ -73,4 +75,36 @@ test.each([
   const entry = await openEntry("a".repeat(1000), (bytes) => setDeclaredField(bytes, "entry", field, value))
 
   await expect(readEntryText(entry, yieldIfDue)).rejects.toMatchObject({ code: "invalid_archive" })
+})
+
+describe("an entry too large for JSZip to load", () => {
+  const incompressibleBytes = randomBytes(700_000)
+
+  test("is read when it is stored", async () => {
+    const archive = await openTestArchive(await zipFiles({ entry: incompressibleBytes }, { compression: "STORE" }))
+
+    expect(incompressibleBytes.equals(await readEntryBytes(archive.entries[0], yieldIfDue))).toBe(true)
+  })
+
+  test("is streamed when a short run of it inflates to several blocks", async () => {
+    const content = Buffer.concat([incompressibleBytes, Buffer.alloc(3_000_000, 1)])
+    const output = Buffer.alloc(content.length)
+
+    await streamEntryBlocks(await openEntry(content), async (block, offset) => output.set(block, offset), yieldIfDue)
+
+    expect(output.equals(content)).toBe(true)
+  })
+
+  test.each([
+    ["outgrows its declared size", (bytes: Uint8Array) => setDeclaredField(bytes, "entry", "sizeBytes", 600_000)],
+    ["falls short of its declared size", (bytes: Uint8Array) => setDeclaredField(bytes, "entry", "sizeBytes", 800_000)],
+    ["has a block of an unknown type", (bytes: Uint8Array) => bytes.fill(0xff, DATA_OFFSET, DATA_OFFSET + 1)],
+    ["ends with its first block", (bytes: Uint8Array) => bytes.fill(0x01, DATA_OFFSET, DATA_OFFSET + 1)],
+  ])("is rejected when it %s", async (_, damageArchive) => {
+    const entry = await openEntry(incompressibleBytes, damageArchive)
+
+    await expect(streamEntryBlocks(entry, async () => undefined, yieldIfDue)).rejects.toMatchObject({
+      code: "invalid_archive",
+    })
+  })
 })

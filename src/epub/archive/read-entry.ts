@@ -1,12 +1,12 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js"
 import CRC32 from "crc-32"
 import { getEncoding } from "encoding-sniffer/sniffer"
-import type JSZip from "jszip"
 import { EpubError } from "../epub-error"
 import type { YieldIfDue } from "../time-slicing"
 import type { ArchiveEntry } from "./archive"
+import { streamLargeEntry } from "./large-entry"
 import { assertWithinLimit } from "./limits"
-import { loadZipObject } from "./zip-object"
+import { MAX_LOADED_SIZE, openZipStream, streamZipObject } from "./zip-object"
 
 const DECODING_CHUNK_SIZE = 128 * 1024
 /** Enough compressed data for JSZip to emit its first 16 KB chunk. */
@@ -15,61 +15,28 @@ const BLOCK_SIZE = 1024 * 1024
 const WHITESPACE_BYTES = [0x09, 0x0a, 0x0d, 0x20]
 const CHARSET_RULE_PATTERN = /^@charset ["']([\w-]+)["'];/
 
-/** JSZip documents `internalStream`, but its type declarations omit it. */
-interface StreamableZipObject extends JSZip.JSZipObject {
-  internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>
-}
-
-async function openStream(entry: ArchiveEntry, maxDataSize?: number): Promise<JSZip.JSZipStreamHelper<Uint8Array>> {
-  const zipObject = (await loadZipObject(entry, maxDataSize)) as StreamableZipObject
-  return zipObject.internalStream("uint8array")
-}
-
-/**
- * Inflates `entry`, and waits for `consumeChunk` before it continues. The stream is paused after every chunk,
- * because JSZip schedules itself with setImmediate, which never lets the UI run in React Native.
- */
+/** Inflates `entry`, and waits for `consumeChunk` before it continues. */
 async function streamEntry(
   entry: ArchiveEntry,
   consumeChunk: (chunk: Uint8Array, offset: number) => Promise<void> | void,
   yieldIfDue: YieldIfDue,
 ): Promise<void> {
-  const stream = await openStream(entry)
-  const chunks: Uint8Array[] = []
-  let outcome: "ended" | Error | null = null
-  let notifyConsumer = (): void => undefined
-  stream.on("data", (chunk) => {
-    chunks.push(chunk)
-    stream.pause()
-    notifyConsumer()
-  })
-  stream.on("error", (error) => {
-    outcome = error
-    notifyConsumer()
-  })
-  stream.on("end", () => {
-    outcome ??= "ended"
-    notifyConsumer()
-  })
-
+  const streamChunks = entry.record.compressedSize > MAX_LOADED_SIZE ? streamLargeEntry : streamZipObject
   let offset = 0
-  while (outcome === null || chunks.length > 0) {
-    if (chunks.length === 0) {
-      await new Promise<void>((resolve) => {
-        notifyConsumer = resolve
-        stream.resume()
-      })
+  await streamChunks(entry, async (chunk) => {
+    if (offset + chunk.length > entry.sizeBytes) {
+      throw new EpubError("invalid_archive", `an entry outgrows its declared sizeBytes ${entry.sizeBytes}`)
     }
-    for (const chunk of chunks.splice(0)) {
-      if (offset + chunk.length > entry.sizeBytes) {
-        throw new EpubError("invalid_archive", `an entry outgrows its declared sizeBytes ${entry.sizeBytes}`)
-      }
-      await consumeChunk(chunk, offset)
-      offset += chunk.length
-      await yieldIfDue()
-    }
+    await consumeChunk(chunk, offset)
+    offset += chunk.length
+    await yieldIfDue()
+  })
+  if (offset < entry.sizeBytes) {
+    throw new EpubError(
+      "invalid_archive",
+      `an entry ends at ${offset}, before its declared sizeBytes ${entry.sizeBytes}`,
+    )
   }
-  if (outcome !== "ended") throw new EpubError("invalid_archive", "an entry cannot be inflated", { cause: outcome })
 }
 
 /** Passes `entry` on in blocks of 1 MB, without holding all of it inflated. A block is overwritten once `consumeBlock` resolves. */
@@ -147,7 +114,7 @@ export function ignoreCorruptEntry(error: unknown): null {
 
 /** The first bytes of `entry`, enough to recognize its format. Empty when it has none or is corrupt. */
 export async function readEntryHeader(entry: ArchiveEntry): Promise<Uint8Array> {
-  const stream = await openStream(entry, HEADER_DATA_SIZE).catch(ignoreCorruptEntry)
+  const stream = await openZipStream(entry, HEADER_DATA_SIZE).catch(ignoreCorruptEntry)
   if (!stream) return new Uint8Array()
   return new Promise((resolve) => {
     stream.on("data", (chunk) => {

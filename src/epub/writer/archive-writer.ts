@@ -1,12 +1,10 @@
 import type { ArchiveEntry } from "../archive/archive"
 import type { DirectoryRecord } from "../archive/central-directory"
+import { locateData, streamRawData } from "../archive/entry-data"
 import { ignoreCorruptEntry } from "../archive/read-entry"
 import { createView, DIRECTORY_HEADER, END_RECORD, LOCAL_HEADER } from "../archive/zip-format"
-import { locateData } from "../archive/zip-object"
 import type { YieldIfDue } from "../time-slicing"
 import { type EncodedEntry, type EncodingOptions, encodeEntry } from "./encode-entry"
-
-const COPY_CHUNK_SIZE = 1024 * 1024
 
 type DataFieldOffsets = Record<"method" | "crc32" | "compressedSize" | "uncompressedSize", number>
 
@@ -43,7 +41,7 @@ export class ArchiveWriter {
 
   /** Copies the entry's data without inflating it. An entry that the source has truncated becomes empty. */
   async copyEntry(path: string, entry: ArchiveEntry): Promise<void> {
-    const { source, record } = entry
+    const { record } = entry
     const dataOffset = await locateData(entry).catch(ignoreCorruptEntry)
     if (dataOffset === null) return this.addEntry(path, "")
 
@@ -51,10 +49,7 @@ export class ArchiveWriter {
     setDataFields(header.body, LOCAL_HEADER, record)
     setDataFields(header.directoryRecord, DIRECTORY_HEADER, record)
     await this.writeEntry(header)
-    for (let offset = 0; offset < record.compressedSize; offset += COPY_CHUNK_SIZE) {
-      const length = Math.min(COPY_CHUNK_SIZE, record.compressedSize - offset)
-      await this.writeBytes(await source.readBytes(dataOffset + offset, length))
-    }
+    await streamRawData(entry, dataOffset, (chunk) => this.writeBytes(chunk))
   }
 
   /** Writes the central directory. */
