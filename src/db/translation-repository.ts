@@ -57,7 +57,7 @@ export async function saveSegmentChanges(
   bookId: string,
   changes: SegmentChange[],
 ): Promise<void> {
-  const changesJson = JSON.stringify(changes)
+  const statesJson = JSON.stringify(changes.map(({ id, state }) => ({ id, state })))
   const selectDeltas = `
     SELECT chapter_id, sum((value ->> 'state' = 'done') - (state = 'done')) AS translated_delta,
       sum((value ->> 'state' = 'error') - (state = 'error')) AS error_delta
@@ -66,17 +66,17 @@ export async function saveSegmentChanges(
 
   await transaction.runStatement(
     `UPDATE chapters SET ${addDeltas} FROM (${selectDeltas} GROUP BY chapter_id) WHERE id = chapter_id`,
-    [changesJson],
+    [statesJson],
   )
   await transaction.runStatement(
     `UPDATE books SET ${addDeltas}, updated_at = ?3 FROM (${selectDeltas}) WHERE id = ?2 AND chapter_id IS NOT NULL`,
-    [changesJson, bookId, new Date().toISOString()],
+    [statesJson, bookId, new Date().toISOString()],
   )
   await transaction.runStatement(
     `UPDATE segments SET state = value ->> 'state',
        translated_text = coalesce(value ->> 'translatedText', translated_text)
      FROM json_each(?) WHERE segments.id = value ->> 'id'`,
-    [changesJson],
+    [JSON.stringify(changes)],
   )
 }
 
