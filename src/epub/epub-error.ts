@@ -1,7 +1,13 @@
 export type LimitName = "archive_size" | "uncompressed_size" | "entry_count" | "document_size" | "element_depth"
 
 export type EpubErrorCode =
-  "invalid_archive" | "missing_package" | "fixed_layout" | "drm_protected" | "no_text" | "limit_exceeded"
+  | "invalid_archive"
+  | "missing_package"
+  | "fixed_layout"
+  | "drm_protected"
+  | "no_text"
+  | "invalid_encoding"
+  | "limit_exceeded"
 
 export class EpubError extends Error {
   /** The exceeded limit, when `code` is "limit_exceeded". */

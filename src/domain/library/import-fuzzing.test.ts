@@ -10,6 +10,7 @@ const BOOK_ERROR_CODES = [
   "fixed_layout",
   "drm_protected",
   "no_text",
+  "invalid_encoding",
   "limit_exceeded",
 ]
 const FRAGMENTS = [

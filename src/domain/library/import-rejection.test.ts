@@ -8,7 +8,7 @@ import {
 } from "@dev/testing/build-epub"
 import { setDeclaredField } from "@dev/testing/damage-zip"
 import { listStoredFiles } from "@dev/testing/fault-injection"
-import { createPickedDocument, createTestContext } from "@dev/testing/test-context"
+import { createPickedDocument, createTestContext, importTestBook } from "@dev/testing/test-context"
 import { listBooks } from "@/db/book-repository"
 import { ARCHIVE_LIMITS } from "@/epub/archive/limits"
 import { importBook } from "./import-book"
@@ -44,6 +44,11 @@ test.each<[string, string, EpubOptions]>([
   ["a package document that is not XML", "missing_package", { transformPackage: () => "Not found" }],
   ["an empty spine", "missing_package", { chapters: [] }],
   ["no readable chapter", "invalid_archive", { files: { [CHAPTER_PATH]: null } }],
+  [
+    "Latin-1 bytes without an XML declaration",
+    "invalid_encoding",
+    { chapters: [{ content: Buffer.from("<html><body><p>L'été à la forêt</p></body></html>", "latin1") }] },
+  ],
   ["only images", "no_text", { chapters: ['<img src="a.png"/><p>1</p>'], files: { "OEBPS/a.png": PNG_BYTES } }],
 ])("rejects a book with %s as %s", async (_, code, options) => {
   await expectRejection(await buildEpub(options), { code })
@@ -86,4 +91,10 @@ describe("limits", () => {
 
     await expectRejection(bytes, { code: "limit_exceeded", limit: "element_depth" })
   })
+})
+
+test("imports a book whose valid UTF-8 holds replacement characters", async () => {
+  const book = await importTestBook(await createTestContext(), { chapters: ["<p>L'\ufffdt\ufffd \ufffd la mer</p>"] })
+
+  expect(book.status).toBe("ready")
 })
