@@ -13,6 +13,11 @@ const MENU_WIDTH = 240
 const ITEM_HEIGHT = 48
 const EDGE_MARGIN = 8
 
+/** react-native-web ignores the press of a right click, and logs a warning when it sees the release. */
+export function ignoreRightClickReleases(): void {
+  window.addEventListener("mouseup", (event) => event.button !== 0 && event.stopPropagation(), true)
+}
+
 interface Point {
   x: number
   y: number

@@ -10,6 +10,8 @@ import { createPreviewApi } from "./preview-api"
 /** Makes the switch, the text fields and the sheet's drag handle look as they do on a phone. */
 const STAND_IN_STYLES = `
   div:has(> input[role="switch"]:checked) > div:nth-child(2) { background-color: #faf5ef !important; }
+  [data-vaul-overlay] { background: none !important; }
+  [data-vaul-drawer][data-state="open"] { box-shadow: 0 0 0 200vmax #0006; }
   [data-vaul-handle] { background: #8a817766 !important; }
   input:not([type="checkbox"]), textarea { outline: none; }
 `

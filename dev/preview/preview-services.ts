@@ -6,7 +6,7 @@ import { browserAlerts } from "./browser-alerts"
 import { browserDocumentPicker } from "./browser-document-picker"
 import { createBrowserDownloader } from "./browser-downloader"
 import { BrowserFileStorage } from "./browser-file-storage"
-import { BrowserMenu } from "./browser-menu"
+import { BrowserMenu, ignoreRightClickReleases } from "./browser-menu"
 import { browserShareSheet } from "./browser-share-sheet"
 import { IframeWebView } from "./iframe-web-view"
 import { connectFakesToBrowser, previewFakes } from "./preview-fakes"
@@ -17,6 +17,7 @@ const BROWSER_PRAGMAS =
 
 export async function createPreviewServices(): Promise<Omit<Services, "diagnostics">> {
   connectFakesToBrowser()
+  ignoreRightClickReleases()
   const [database, fileStorage] = await Promise.all([openDeviceDatabase(), BrowserFileStorage.open()])
   await database.executeScript(BROWSER_PRAGMAS)
   return {
