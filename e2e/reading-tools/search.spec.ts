@@ -29,7 +29,7 @@ test("searches the original only in bilingual mode", async ({ app, page }) => {
   await expect(page.getByText("No results for “chaussee traversait”")).toBeVisible()
   await reader.closeSheet()
 
-  await reader.grantPro()
+  await reader.setPro(true)
   await reader.selectOption("Bilingual")
   await reader.pressPill("Search")
 

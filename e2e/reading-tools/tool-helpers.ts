@@ -40,14 +40,8 @@ class ToolScreen extends ReaderScreen {
     await expect(this.sheet).toHaveCount(0)
   }
 
-  async grantPro(): Promise<void> {
-    await this.setPro(true)
-    const listProRows = () => window.twinleaf.runtime.database.getRows("SELECT 1 FROM entitlement WHERE is_pro")
-    await expect.poll(() => this.previewApp.page.evaluate(listProRows)).toHaveLength(1)
-  }
-
   async switchToBilingual(): Promise<void> {
-    await this.grantPro()
+    await this.setPro(true)
     await this.showControls()
     await this.selectOption("Bilingual")
     await expect(this.part.locator(".twinleaf-original").first()).toBeAttached()

@@ -9,7 +9,7 @@ defineScenes("passage sheet", async (app, capture) => {
   const { reader } = await openTranslatedBook(app)
   await reader.chooseSelectionAction("Tuesday", "Passage")
   await capture("tools-passage-locked", { isMain: true })
-  await reader.grantPro()
+  await reader.setPro(true)
   await reader.pressButton("Edit")
   const field = page.getByRole("textbox", { name: "Translation" })
   await field.fill((await field.inputValue()).replace("came to", "reached"))

@@ -1,7 +1,7 @@
-type EnqueueOperation = <Result>(operation: () => Promise<Result>) => Promise<Result>
+export type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>
 
 /** The returned function starts each operation once the previous one has settled. */
-export function createSerialQueue(): EnqueueOperation {
+export function createSerialQueue(): SerialQueue {
   let lastOperation: Promise<unknown> = Promise.resolve()
   return (operation) => {
     const result = lastOperation.then(operation)

@@ -1,4 +1,5 @@
 import { listExportRecords } from "@/db/export-repository"
+import { createSerialQueue, type SerialQueue } from "@/services/serial-queue"
 import type { DomainContext } from "../domain-context"
 import { getArchiveDirectory } from "../storage-paths"
 
@@ -25,7 +26,7 @@ async function removeUnrecordedFiles({ database, fileStorage }: ExportFileContex
   await fileStorage.deletePath(`${MARKER_DIRECTORY}/${bookId}`)
 }
 
-const lastChanges = new WeakMap<object, Promise<unknown>>()
+const changeQueues = new WeakMap<object, SerialQueue>()
 
 /**
  * Runs `change`, and then deletes the book's export files that have no record, also after a failure or a restart.
@@ -46,9 +47,9 @@ export function changeExportFiles(
     }
   }
 
-  const result = (lastChanges.get(context.database) ?? Promise.resolve()).then(runChange, runChange)
-  lastChanges.set(context.database, result)
-  return result
+  const enqueueChange = changeQueues.get(context.database) ?? createSerialQueue()
+  changeQueues.set(context.database, enqueueChange)
+  return enqueueChange(runChange)
 }
 
 export async function removeInterruptedExports(context: ExportFileContext): Promise<void> {

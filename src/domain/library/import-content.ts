@@ -2,6 +2,7 @@ import { insertChapterPart } from "@/db/chapter-part-repository"
 import { getChapterId, insertChapter, type NewChapter } from "@/db/chapter-repository"
 import { insertLabels, insertNavigationEntries } from "@/db/navigation-repository"
 import { insertSegments } from "@/db/segment-repository"
+import { hasLetter } from "@/epub/content/characters"
 import type { PreparedDocument } from "@/epub/content/content-types"
 import { prepareDocument } from "@/epub/content/prepare-document"
 import { EpubError } from "@/epub/epub-error"
@@ -15,8 +16,6 @@ import { ChapterList } from "./chapter-list"
 import { ContentsBuilder } from "./contents-builder"
 import { LanguageSampler } from "./language-sampler"
 import type { ResourceExtractor } from "./resource-extractor"
-
-const LETTER_PATTERN = /\p{L}/u
 
 interface ContentImport {
   database: Database
@@ -101,11 +100,6 @@ export async function importContent(
     ...chapters.flatMap((chapter) => chapter.title ?? []),
     ...navigation.labels,
   ])
-  await insertLabels(
-    database,
-    bookId,
-    [...labels].filter((label) => LETTER_PATTERN.test(label)),
-    yieldIfDue,
-  )
+  await insertLabels(database, bookId, [...labels].filter(hasLetter), yieldIfDue)
   return { unreadableHrefs, languageSample: languageSampler.getSample() }
 }

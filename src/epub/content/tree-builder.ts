@@ -12,6 +12,7 @@ import { createHtmlElement, EXCLUDED_DESCENDANTS, getGenericName } from "./html-
 
 export const MAX_ELEMENT_DEPTH = 256
 
+const METADATA_NAMES = createNameSet("link meta title")
 const DOCUMENT_STRUCTURE_NAMES = createNameSet("html head body")
 
 /** The state inside one open source element. */
@@ -92,7 +93,7 @@ export class TreeBuilder implements Partial<Handler> {
 
   private openElement(name: string, attributes: Attributes, parent: ContentElement): void {
     const { namespace } = this.scope
-    if (name === "style" || (namespace === null && (name === "title" || name === "meta" || name === "link"))) {
+    if (name === "style" || (namespace === null && METADATA_NAMES.has(name))) {
       const element = createBlock(name, [], attributes)
       this.metadata.push(element)
       this.enterScope(name === "style" || name === "title" ? element : parent)

@@ -1,3 +1,4 @@
+import { removeNonXmlCharacters } from "../content/characters"
 import { escapeAttribute } from "../content/serialize"
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n'
@@ -5,11 +6,8 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n'
 /** A null, undefined or false value omits the attribute. */
 export type Attributes = Record<string, string | null | undefined | false>
 
-/** XML 1.0 cannot represent these, not even as character references. */
-const FORBIDDEN_CHARACTER_PATTERN = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu
-
 function escapeXml(text: string): string {
-  return escapeAttribute(text.replace(FORBIDDEN_CHARACTER_PATTERN, ""))
+  return escapeAttribute(removeNonXmlCharacters(text))
 }
 
 export function serializeAttributes(attributes: Attributes): string {
