@@ -17,7 +17,7 @@ export function normalizePath(path: string): string {
 }
 
 /** Includes the trailing slash; empty at the root. */
-function getDirectory(path: string): string {
+export function getDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf("/") + 1)
 }
 

@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from "entities"
 import { Parser } from "htmlparser2"
-import { collapseWhitespace, findElements, type XmlElement } from "./xml"
+import { findElements, normalizeXmlSpace, type XmlElement } from "./xml"
 
 const LINE_BREAKING_TAG_PATTERN = /^(?:p|div|br|li|h[1-6]|blockquote|tr)$/
 
@@ -20,7 +20,7 @@ export interface Metadata {
 }
 
 function getText(element: XmlElement | undefined): string | null {
-  return collapseWhitespace(element?.text ?? "") || null
+  return normalizeXmlSpace(element?.text ?? "") || null
 }
 
 /** `rawContent` is unparsed: plain text, or HTML that is escaped, in a CDATA section or inline. */
@@ -31,7 +31,7 @@ function convertDescription(rawContent: string): string | null {
     if (LINE_BREAKING_TAG_PATTERN.test(name)) text += "\n\n"
   }
   new Parser({ ontext: (data) => (text += data), onopentagname: breakParagraph, onclosetag: breakParagraph }).end(html)
-  const paragraphs = text.split(/\n\s*\n/).map(collapseWhitespace)
+  const paragraphs = text.split(/\n\s*\n/).map(normalizeXmlSpace)
   return paragraphs.filter(Boolean).join("\n\n") || null
 }
 

@@ -4,7 +4,7 @@ import { resolveHref } from "../archive/paths"
 import { ignoreCorruptEntry, readEntryText } from "../archive/read-entry"
 import type { YieldIfDue } from "../time-slicing"
 import type { ManifestItem, PackageDocument } from "./package-document"
-import { collapseWhitespace, splitTokens } from "./xml"
+import { normalizeXmlSpace, splitTokens } from "./xml"
 
 const PARSING_CHUNK_SIZE = 16 * 1024
 /** Deeper elements are ignored, which bounds the recursion. */
@@ -52,7 +52,7 @@ function collectText(node: AnyNode, depth: number): string {
 
 /** The text under which a label or heading of the nav document or the NCX is stored and translated. */
 function getLabelText(element: Element): string {
-  return collapseWhitespace(collectText(element, 0))
+  return normalizeXmlSpace(collectText(element, 0))
 }
 
 /** HTML rules tolerate what real navigation files contain: undeclared entities, bare ampersands and unclosed tags. */
@@ -176,7 +176,7 @@ export async function readNavigation(packageDocument: PackageDocument, yieldIfDu
   const nav = await readNavigationItem(packageDocument.navItem, parseNavDocument, yieldIfDue)
   const ncx = await readNavigationItem(packageDocument.ncxItem, parseNcx, yieldIfDue)
   const guide = packageDocument.guide.map(({ type, title, href }) =>
-    createEntry({ label: collapseWhitespace(title), href, type }, 0, packageDocument.path),
+    createEntry({ label: normalizeXmlSpace(title), href, type }, 0, packageDocument.path),
   )
   return {
     contents: nav.contents.length > 0 ? nav.contents : ncx.contents,

@@ -5,7 +5,7 @@ import type { YieldIfDue } from "../time-slicing"
 import { type Metadata, parseMetadata } from "./metadata"
 import { findElements, parseXml, splitTokens, type XmlElement } from "./xml"
 
-const NCX_MEDIA_TYPE = "application/x-dtbncx+xml"
+export const NCX_MEDIA_TYPE = "application/x-dtbncx+xml"
 const LIST_BATCH_SIZE = 100
 
 export type ResourceKind = "document" | "svg" | "image" | "other"

@@ -84,6 +84,7 @@ export function splitTokens(value: string | undefined): string[] {
   return value?.match(/\S+/g) ?? []
 }
 
-export function collapseWhitespace(text: string): string {
+/** As XPath's `normalize-space`, which keeps no-break spaces. */
+export function normalizeXmlSpace(text: string): string {
   return text.replace(/[ \t\r\n]+/g, " ").trim()
 }

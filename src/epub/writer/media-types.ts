@@ -1,5 +1,4 @@
 export const XHTML_MEDIA_TYPE = "application/xhtml+xml"
-export const NCX_MEDIA_TYPE = "application/x-dtbncx+xml"
 export const CSS_MEDIA_TYPE = "text/css"
 export const SVG_MEDIA_TYPE = "image/svg+xml"
 

@@ -1,5 +1,5 @@
 import type { PackageDocument } from "../package/package-document"
-import { collapseWhitespace, findElements, parseXml, type XmlElement } from "../package/xml"
+import { findElements, normalizeXmlSpace, parseXml, type XmlElement } from "../package/xml"
 import type { Edition } from "./writer-types"
 import { serializeElement, serializeTextElement } from "./xml-writer"
 
@@ -27,7 +27,7 @@ const LICENSE_LINK_PATTERN = /^(?:cc:(?:license|attributionURL)|dcterms:rights(?
 const DATE_PATTERN = /^\d{4}(?:-(?:0[1-9]|1[0-2])(?:-(?:0[1-9]|[12]\d|3[01]))?)?(?!\d)/
 
 function getText(element: XmlElement): string {
-  return collapseWhitespace(element.text)
+  return normalizeXmlSpace(element.text)
 }
 
 function listFields(metadata: XmlElement | undefined, name: string): XmlElement[] {

@@ -1,3 +1,5 @@
+import { getDirectory } from "../archive/paths"
+
 /** EPUB forbids these in file names, and reading systems disagree about how to decode "#" and "%". */
 const FORBIDDEN_NAME_PATTERN = /["*:<>?\\|#%\p{Cc}\p{Co}]|\.(?=\/|$)/gu
 
@@ -24,7 +26,7 @@ export function encodeFragment(fragment: string): string {
 
 /** `fileName` beside `siblingPath`, numbered if `isTaken` reports a collision. */
 export function findUnusedPath(siblingPath: string, fileName: string, isTaken: (path: string) => boolean): string {
-  const directory = siblingPath.slice(0, siblingPath.lastIndexOf("/") + 1)
+  const directory = getDirectory(siblingPath)
   for (let index = 0; ; index++) {
     const path = directory + (index === 0 ? fileName : fileName.replace(".", `-${index}.`))
     if (!isTaken(path)) return path

@@ -1,5 +1,5 @@
 import { getTextDirection } from "../language"
-import { NCX_MEDIA_TYPE } from "./media-types"
+import { NCX_MEDIA_TYPE } from "../package/package-document"
 import { METADATA_PREFIXES, serializeMetadata } from "./metadata-writer"
 import { createRelativeHref, getOutputPath } from "./output-paths"
 import type { WriterContext } from "./writer-types"
