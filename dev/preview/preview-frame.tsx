@@ -2,14 +2,21 @@ import { type ReactNode, useEffect } from "react"
 import { View } from "react-native"
 import { AppText } from "@/components/app-text"
 import { Touchable } from "@/components/touchable"
+import { MAX_CONTENT_WIDTH } from "@/design/layout"
 import { useRuntime } from "@/store/runtime-context"
 import { openDevMenu } from "../menu/dev-menu"
 import { AlertHost } from "./browser-alerts"
 import { createPreviewApi } from "./preview-api"
 
-/** Makes the switch, the text fields and the sheet's drag handle look as they do on a phone. */
+/** Makes the switch, the text fields and the sheets look as they do on a phone. */
 const STAND_IN_STYLES = `
   div:has(> input[role="switch"]:checked) > div:nth-child(2) { background-color: #faf5ef !important; }
+  [data-vaul-drawer] {
+    max-width: ${MAX_CONTENT_WIDTH}px;
+    margin: auto;
+    padding: 10px 0 0 !important;
+    border-radius: 24px 24px 0 0 !important;
+  }
   [data-vaul-overlay] { background: none !important; }
   [data-vaul-drawer][data-state="open"] { box-shadow: 0 0 0 200vmax #0006; }
   [data-vaul-handle] { background: #8a817766 !important; }

@@ -58,15 +58,7 @@ export function Sheet({
       snapPoints={size === "full" ? FULL_SNAP_POINTS : undefined}
       enablePanDownToClose
       onClose={handleDismissed}
-      backgroundStyle={{
-        backgroundColor: palette.background,
-        borderTopLeftRadius: 24,
-        borderTopRightRadius: 24,
-        padding: 0,
-        paddingTop: 10,
-        maxWidth: MAX_CONTENT_WIDTH,
-        margin: "auto",
-      }}
+      backgroundStyle={{ backgroundColor: palette.background }}
     >
       <View
         className="w-full"
