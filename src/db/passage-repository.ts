@@ -1,5 +1,6 @@
 import type { SegmentMarkup } from "@/epub/content/content-types"
 import type { SqlConnection } from "@/services/database"
+import { parseMarkupColumn } from "./segment-repository"
 
 export interface PassageLocation {
   spineIndex: number
@@ -29,7 +30,7 @@ async function selectPassages(
     `${SELECT_PASSAGES} ${clauses}`,
     parameters,
   )
-  return rows.map((row) => Object.assign(row, { markup: JSON.parse(row.markup) as SegmentMarkup }))
+  return rows.map(parseMarkupColumn)
 }
 
 /** `iif` keeps the condition a range of the index on (chapter_id, segment_order). */

@@ -19,6 +19,13 @@ export function getSegmentId(chapterId: string, order: number): string {
   return `${chapterId}:${order}`
 }
 
+/** Modifies `row`, because copying thousands of rows is slow without a JIT. */
+export function parseMarkupColumn<Row extends { markup: string }>(
+  row: Row,
+): Omit<Row, "markup"> & { markup: SegmentMarkup } {
+  return Object.assign(row, { markup: JSON.parse(row.markup) as SegmentMarkup })
+}
+
 /** `clauses` is the SQL that follows `FROM segments`; values belong in `parameters`. */
 export async function selectSegments(
   connection: SqlConnection,
@@ -33,7 +40,7 @@ export async function selectSegments(
      FROM segments ${clauses}`,
     parameters,
   )
-  return rows.map((row) => ({ ...row, markup: JSON.parse(row.markup) as SegmentMarkup }))
+  return rows.map(parseMarkupColumn)
 }
 
 export function listSegments(

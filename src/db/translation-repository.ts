@@ -1,5 +1,8 @@
 import type { SqlConnection } from "@/services/database"
-import { type Segment, type SegmentState, selectSegments } from "./segment-repository"
+import { parseMarkupColumn, type Segment, type SegmentState } from "./segment-repository"
+
+/** What the translation of a segment needs. */
+export type SourceSegment = Pick<Segment, "id" | "originalText" | "markup">
 
 export interface SegmentChange {
   id: string
@@ -22,14 +25,19 @@ export interface LabelResult {
 const IN_BOOK = "chapter_id IN (SELECT id FROM chapters WHERE book_id = ?1)"
 
 /** In reading order. The conditions repeat those of two partial indexes, so finished work is never scanned. */
-export function listPendingSegments(connection: SqlConnection, bookId: string, limit: number): Promise<Segment[]> {
-  return selectSegments(
-    connection,
-    `JOIN chapters INDEXED BY unfinished_chapters ON chapters.id = chapter_id
+export async function listPendingSegments(
+  connection: SqlConnection,
+  bookId: string,
+  limit: number,
+): Promise<SourceSegment[]> {
+  const rows = await connection.getRows<Record<keyof SourceSegment, string>>(
+    `SELECT segments.id, original_text AS originalText, markup
+     FROM segments JOIN chapters INDEXED BY unfinished_chapters ON chapters.id = chapter_id
      WHERE book_id = ? AND segment_count > translated_count + error_count AND state = 'pending'
      ORDER BY spine_index, segment_order LIMIT ?`,
     [bookId, limit],
   )
+  return rows.map(parseMarkupColumn)
 }
 
 export function listFailedSegments(

@@ -1,15 +1,16 @@
 import type { Book } from "@/db/book-repository"
 import { listGlossaryTerms } from "@/db/glossary-repository"
-import type { Segment } from "@/db/segment-repository"
 import {
   listPendingLabels,
   listPendingSegments,
   type PendingLabel,
+  type SourceSegment,
   saveLabelResults,
   saveSegmentChanges,
   sumPendingTextLength,
 } from "@/db/translation-repository"
 import { type JobState, saveJobState } from "@/db/translation-status-repository"
+import { waitForDelay } from "@/services/timers"
 import { EngineError } from "@/services/translation-engine"
 import type { DomainContext } from "../domain-context"
 import { commitIfCurrent, getFinalState, getStateAfterError } from "./job-state"
@@ -51,7 +52,7 @@ export class TranslationJob {
       // An engine can report backgrounding as any failure.
       if (error instanceof EngineError && signal.aborted) return
       if (error instanceof EngineError && error.code === "interrupted") {
-        await new Promise((resolve) => setTimeout(resolve, INTERRUPTION_DELAY_MS))
+        await waitForDelay(INTERRUPTION_DELAY_MS)
         return
       }
       const state = await getStateAfterError(this.context, this.book, error)
@@ -73,7 +74,7 @@ export class TranslationJob {
     return segments.length + labels.length > 0
   }
 
-  private async translateSegmentBatch(session: TranslationSession, segments: Segment[]): Promise<void> {
+  private async translateSegmentBatch(session: TranslationSession, segments: SourceSegment[]): Promise<void> {
     const { context, book } = this
     this.timeEstimator ??= new TimeEstimator(await sumPendingTextLength(context.database, book.id))
     const startMs = Date.now()

@@ -1,7 +1,7 @@
 import { type Book, findBook } from "@/db/book-repository"
 import { listBookIdsByStatus } from "@/db/translation-status-repository"
 import { createTimeSlicer } from "@/epub/time-slicing"
-import type { Unsubscribe } from "@/services/subscription"
+import { type Unsubscribe, unsubscribeAll } from "@/services/subscription"
 import type { DomainContext } from "../domain-context"
 import { getStorageErrorCode, type StorageErrorCode } from "../storage-errors"
 import { type JobContext, TranslationJob } from "./translation-job"
@@ -36,7 +36,7 @@ export class TranslationQueue {
       this.isStarted = false
       this.stepController.abort()
       clearTimeout(this.retryTimer)
-      for (const unsubscribe of subscriptions) unsubscribe()
+      unsubscribeAll(subscriptions)
     }
   }
 
