@@ -51,7 +51,7 @@ function StoredFontRow({ font, onDelete }: { font: Font; onDelete: () => void })
       </View>
       <IconButton
         icon="delete-outline"
-        tone="danger"
+        tone="muted"
         label={t("fonts.storage.deleteFont", { family: font.family })}
         onPress={onDelete}
       />
