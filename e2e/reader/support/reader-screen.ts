@@ -22,7 +22,7 @@ export class ReaderScreen {
 
   async waitForText(): Promise<void> {
     await expect(this.part).toBeAttached()
-    await expect(this.page.getByRole("progressbar")).toHaveCount(0)
+    await expect(this.page.getByTestId("loading-page")).toHaveCount(0)
   }
 
   translateOpenBook(): Promise<void> {

@@ -1,6 +1,5 @@
-import { type ReactNode, useState } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { ActivityIndicator, View } from "react-native"
-import Animated, { FadeIn } from "react-native-reanimated"
 import { LoadError } from "@/components/load-error"
 import { CONTENT_DIRECTORY } from "@/domain/storage-paths"
 import { useSelectionMenu } from "@/features/reading-tools/use-selection-menu"
@@ -16,11 +15,35 @@ const SPINNER_DELAY_MS = 500
 
 export function LoadingPage(): ReactNode {
   const theme = useReaderTheme()
+  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
   return (
-    <View className="absolute inset-0 items-center justify-center" style={{ backgroundColor: theme.page }}>
-      <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)}>
-        <ActivityIndicator color={theme.palette.muted} />
-      </Animated.View>
+    <View
+      testID="loading-page"
+      className="absolute inset-0 items-center justify-center"
+      style={{ backgroundColor: theme.page }}
+    >
+      {isSpinnerVisible && <ActivityIndicator color={theme.palette.muted} />}
+    </View>
+  )
+}
+
+/** Covers the WebView until its first page is laid out, and after a failure. */
+function PageCover({ onRetry }: { onRetry: () => void }): ReactNode {
+  const theme = useReaderTheme()
+  const isLoading = useReaderState((state) => state.page === null)
+  const hasFailed = useReaderState((state) => state.hasFailed)
+  if (!hasFailed) return isLoading && <LoadingPage />
+  return (
+    <View className="absolute inset-0" style={{ backgroundColor: theme.page }}>
+      <LoadError onRetry={onRetry}>
+        <LeaveButton />
+      </LoadError>
     </View>
   )
 }
@@ -32,8 +55,6 @@ export function BookPage({ uri }: { uri: string }): ReactNode {
   const theme = useReaderTheme()
   const handleMessage = usePageMessages()
   const selectionMenu = useSelectionMenu()
-  const isLoading = useReaderState((state) => state.page === null)
-  const hasFailed = useReaderState((state) => state.hasFailed)
   const [mountCount, setMountCount] = useState(0)
   usePageSettings()
 
@@ -55,14 +76,7 @@ export function BookPage({ uri }: { uri: string }): ReactNode {
         onMessage={handleMessage}
         onProcessTerminated={restartPage}
       />
-      {isLoading && <LoadingPage />}
-      {hasFailed && (
-        <View className="absolute inset-0" style={{ backgroundColor: theme.page }}>
-          <LoadError onRetry={restartPage}>
-            <LeaveButton />
-          </LoadError>
-        </View>
-      )}
+      <PageCover onRetry={restartPage} />
     </View>
   )
 }

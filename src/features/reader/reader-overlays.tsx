@@ -8,6 +8,7 @@ import { ToolSheets } from "@/features/reading-tools/tool-overlays"
 import { ReaderChrome } from "./chrome/reader-chrome"
 import { ContentsSheet } from "./contents-sheet"
 import { FinishedPage } from "./finished-page"
+import { LazySheet } from "./lazy-sheet"
 import { NoteSheet } from "./note-sheet"
 import { PageEdge } from "./page-edge"
 import { useReaderBook, useReaderSession, useReaderSheet, useReaderState } from "./reader-context"
@@ -55,9 +56,15 @@ export function ReaderOverlays(): ReactNode {
           <PageEdge side="left" />
           <PageEdge side="right" />
           <ReaderChrome />
-          <ContentsSheet />
-          <ReaderAppearanceSheet />
-          <NoteSheet />
+          <LazySheet sheet="contents">
+            <ContentsSheet />
+          </LazySheet>
+          <LazySheet sheet="appearance">
+            <ReaderAppearanceSheet />
+          </LazySheet>
+          <LazySheet sheet="note">
+            <NoteSheet />
+          </LazySheet>
           <ToolSheets />
         </>
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { TermSheet } from "@/features/glossary/term-sheet"
 import { ActionPill } from "@/features/reader/chrome/action-pill"
+import { LazySheet } from "@/features/reader/lazy-sheet"
 import { useReaderBook, useReaderSession, useReaderSheet } from "@/features/reader/reader-context"
 import { showOverlay } from "@/features/reader/session/reader-store"
 import { BookmarksSheet } from "./bookmarks-sheet"
@@ -48,8 +49,12 @@ export function ToolSheets(): ReactNode {
   const termSheet = useReaderSheet("term")
   return (
     <>
-      <SearchSheet />
-      <BookmarksSheet />
+      <LazySheet sheet="search">
+        <SearchSheet />
+      </LazySheet>
+      <LazySheet sheet="bookmarks">
+        <BookmarksSheet />
+      </LazySheet>
       {selection && <WordSheet selection={selection} />}
       {selection && <PassageSheet location={selection} />}
       {termDraft && <TermSheet book={book} term={termDraft} isOpen={termSheet.isOpen} onClose={termSheet.close} />}

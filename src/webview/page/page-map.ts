@@ -72,6 +72,12 @@ export class PageMap {
     return anchor
   }
 
+  /** Caches the anchors that bound the pages before and after `pageIndex`, so that a turn measures nothing. */
+  measureAdjacentPages(pageIndex: number): void {
+    const lastIndex = Math.min(pageIndex + 2, this.pageCount - 1)
+    for (let index = Math.max(0, pageIndex - 1); index <= lastIndex; index++) this.findAnchor(index)
+  }
+
   private measureAnchor(pageIndex: number): Anchor {
     const { firstSegmentOrder } = this.view.part
     if (pageIndex === 0) return { segmentOrder: firstSegmentOrder, characterOffset: 0 }

@@ -171,6 +171,7 @@ export class Paginator {
   private async prepareAdjacentViews(): Promise<void> {
     const { view } = this
     if (!view || this.pendingJump) return
+    view.getPageMap().measureAdjacentPages(this.pageIndex)
     this.cache.evict([view.part.previousIndex, view.part.index, view.part.nextIndex], view)
     for (const direction of [1, -1] as const) {
       const adjacentIndex = getAdjacentIndex(view, direction)

@@ -11,6 +11,7 @@ import type { PagePart, PassagePosition, SegmentUpdate } from "@/webview/protoco
 export class PartProvider {
   private readonly textOffsetsByPartIndex = new Map<number, number[]>()
   private readonly heldPartIndexes = new Set<number>()
+  private preload: { index: number; mode: ReadingMode; result: Promise<PagePart | null> } | null = null
 
   constructor(
     private readonly context: Pick<DomainContext, "database" | "fileStorage">,
@@ -18,7 +19,20 @@ export class PartProvider {
     private readonly outline: BookOutline,
   ) {}
 
-  async loadPart(index: number, mode: ReadingMode): Promise<PagePart> {
+  /** Starts rendering a part before the page requests it. */
+  preloadPart(index: number, mode: ReadingMode): void {
+    this.preload = { index, mode, result: this.loadPart(index, mode) }
+  }
+
+  /** Resolves with null when the part is unreadable. */
+  loadPart(index: number, mode: ReadingMode): Promise<PagePart | null> {
+    const { preload } = this
+    this.preload = null
+    if (preload?.index === index && preload.mode === mode) return preload.result
+    return this.renderPart(index, mode).catch(() => null)
+  }
+
+  private async renderPart(index: number, mode: ReadingMode): Promise<PagePart> {
     const { outline, context } = this
     const { id: bookId, sourceLang, targetLang } = this.book
     const part = getPart(outline, index)
@@ -51,6 +65,8 @@ export class PartProvider {
   }
 
   loadUpdates(segmentIds: string[], mode: ReadingMode): Promise<SegmentUpdate[]> {
+    // The page cannot update a part that it has not received yet, so that part must be rendered again.
+    this.preload = null
     const { sourceLang, targetLang } = this.book
     const parts = [...this.heldPartIndexes].map((index) => getPart(this.outline, index))
     return renderChangedSegments(this.context, parts, segmentIds, { mode, sourceLang, targetLang })

@@ -62,6 +62,8 @@ export class ReaderSession {
     const unsubscribe = events.subscribe((event) => {
       if (event.type === "segmentsChanged" && event.bookId === bookId) void this.updateSegments(event.segmentIds)
     })
+    // Overlaps the database reads with the WebView's start.
+    this.partProvider.preloadPart(findPart(this.outline, this.target).index, this.store.getState().mode)
     return () => {
       unsubscribe()
       // Emitted once, because the library is covered while the pages turn.
@@ -172,7 +174,7 @@ export class ReaderSession {
 
   private async providePart(requestId: number, partIndex: number): Promise<void> {
     // The page reports "loadFailed" if the user is waiting for this part.
-    const part = await this.partProvider.loadPart(partIndex, this.store.getState().mode).catch(() => null)
+    const part = await this.partProvider.loadPart(partIndex, this.store.getState().mode)
     this.postMessage({ type: "providePart", requestId, part })
   }
 
