@@ -61,14 +61,14 @@ defineScenes("library loading", async (app, capture) => {
   })
   await capture("library-error")
 
-  // SQLite runs in a worker, which then never receives the library's query.
-  await page.addInitScript(() => {
-    const { postMessage } = Worker.prototype
-    Worker.prototype.postMessage = function (message) {
-      if (!JSON.stringify(message).includes("ORDER BY books.rowid DESC")) postMessage.call(this, message)
-    }
+  // A launch into Settings has not read the books yet.
+  await app.openRoute("/settings")
+  await page.waitForURL("/settings")
+  await app.restart()
+  await page.evaluate(() => {
+    window.twinleaf.runtime.database.getRows = () => new Promise(() => undefined)
   })
-  await page.reload()
+  await app.openRoute("/")
   await page.getByRole("progressbar", { name: "Loading your library" }).waitFor()
   await capture("library-loading")
 })
