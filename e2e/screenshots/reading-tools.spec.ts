@@ -22,13 +22,18 @@ defineScenes("passage sheet", async (app, capture) => {
   await disruptQueries(page, { sqlFragment: "originalHtml", kind: "fail" })
   await reader.chooseSelectionAction("causeway", "Passage")
   await capture("tools-passage-error")
+  await reader.closeSheet()
+  await disruptQueries(page, { sqlFragment: "originalHtml", kind: "hang" })
+  await reader.chooseSelectionAction("Tuesday", "Passage")
+  await capture("tools-passage-loading")
 })
 
 defineScenes("word lookup", async (app, capture) => {
   const { reader } = await openTranslatedBook(app)
   const engineSettings = {
     download: { provider: "google", missingLanguages: ["fr"] },
-    error: { provider: "apple", missingLanguages: [], failureCode: "engine_failure" },
+    unsupported: { provider: "apple", missingLanguages: [], refusedPairs: [{ sourceLang: "en", targetLang: "fr" }] },
+    error: { refusedPairs: [], failureCode: "engine_failure" },
     loading: { failureCode: null, delayMs: 60_000 },
   }
   for (const [state, translationEngine] of Object.entries(engineSettings)) {
@@ -136,6 +141,18 @@ defineScenes("bookmarks", async (app, capture) => {
   await reader.pressButton("Bookmarks")
   await capture("tools-bookmarks", { isMain: true })
 })
+
+for (const [state, kind] of [
+  ["loading", "hang"],
+  ["error", "fail"],
+]) {
+  defineScenes(`bookmarks ${state}`, async (app, capture) => {
+    await disruptQueries(app.page, { sqlFragment: "FROM bookmarks", kind })
+    const { reader } = await openTranslatedBook(app)
+    await reader.pressPill("Bookmarks")
+    await capture(`tools-bookmarks-${state}`)
+  })
+}
 
 defineScenes("read aloud", async (app, capture) => {
   const { reader } = await openTranslatedBook(app)
