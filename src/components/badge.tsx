@@ -26,7 +26,7 @@ export function Badge({ label, tone = "muted", icon }: BadgeProps): ReactNode {
         variant="small"
         tone={tone}
         weight="500"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.3}
       >
         {label}
