@@ -1,4 +1,5 @@
 import type { Locator, Page } from "@playwright/test"
+import { ReaderScreen } from "../reader/support/reader-screen"
 import { expect } from "../support/fixtures"
 import type { PreviewApp } from "../support/preview-app"
 
@@ -9,8 +10,7 @@ export function getBookText(page: Page): Locator {
 export async function openBook(app: PreviewApp, { isPro }: { isPro: boolean }): Promise<void> {
   await app.configureFakes({ billing: { isOwned: isPro } })
   const bookId = await app.addBook("fr", { status: "translated" })
-  await app.openRoute(`/book/${bookId}/read`)
-  await expect(getBookText(app.page)).toBeVisible()
+  await new ReaderScreen(app).open(bookId)
 }
 
 export async function openAppearance(page: Page): Promise<void> {
